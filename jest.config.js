@@ -1,4 +1,11 @@
-const UNTRANSPILED_PACKAGES = ['(jest-)?react-native', '@react-native', '@?expo', '@react-navigation', '@shopify', '@exodus'];
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  '@shopify',
+  '@exodus',
+];
 
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],

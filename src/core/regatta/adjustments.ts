@@ -1,0 +1,34 @@
+import type { Adjustment, AdjustmentInput, ChangeContext, Race } from '@/types';
+import { groupBy } from '@/utils/collections';
+
+import { SCORING_CODES } from '../scoring/scoringCodes';
+
+export function addAdjustments(race: Race, inputs: readonly AdjustmentInput[], context: ChangeContext): Race {
+  const added = inputs.map((input) => ({ ...input, id: context.createId(), createdAt: context.now, removedAt: null }));
+  return { ...race, adjustments: [...race.adjustments, ...added] };
+}
+
+/** Marks the matching adjustments as removed. They stay in the race as history. */
+export function removeAdjustments(race: Race, isMatch: (adjustment: Adjustment) => boolean, now: number): Race {
+  const adjustments = race.adjustments.map((adjustment) =>
+    adjustment.removedAt === null && isMatch(adjustment) ? { ...adjustment, removedAt: now } : adjustment,
+  );
+  return { ...race, adjustments };
+}
+
+function isPenalty(adjustment: Adjustment): boolean {
+  return SCORING_CODES[adjustment.code].kind === 'penalty';
+}
+
+/** Returns, by competitor ID, the adjustments that count: her latest, and with an SCP or ZFP also the other of the two. */
+export function getEffectiveAdjustments(race: Race): Map<string, Adjustment[]> {
+  const remaining = race.adjustments.filter((adjustment) => adjustment.removedAt === null);
+  const effectiveByCompetitorId = new Map<string, Adjustment[]>();
+  groupBy(remaining, (adjustment) => adjustment.competitorId).forEach((adjustments, competitorId) => {
+    const latest = adjustments[adjustments.length - 1];
+    const otherPenalty =
+      isPenalty(latest) && adjustments.findLast((earlier) => isPenalty(earlier) && earlier.code !== latest.code);
+    effectiveByCompetitorId.set(competitorId, otherPenalty ? [otherPenalty, latest] : [latest]);
+  });
+  return effectiveByCompetitorId;
+}

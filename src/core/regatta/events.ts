@@ -1,0 +1,37 @@
+import type { Regatta, RegattaEvent } from '@/types';
+
+import { cancelCountdown } from './countdown';
+
+export type EventDetails = Pick<RegattaEvent, 'name' | 'timerEnabled' | 'uploadFileName'>;
+
+export function createRegatta(eventId: string, details: EventDetails, now: number): Regatta {
+  const setup = { classes: [], divisions: [], competitors: [] };
+  return {
+    event: { id: eventId, ...details, createdAt: now, updatedAt: now, publishToken: null, ...setup },
+    races: [],
+  };
+}
+
+export function updateEvent(regatta: Regatta, changes: Partial<RegattaEvent>): Regatta {
+  return { ...regatta, event: { ...regatta.event, ...changes } };
+}
+
+/** Turning the timer off cancels any countdown, which would otherwise set a start time. */
+export function updateEventDetails(regatta: Regatta, details: Partial<EventDetails>): Regatta {
+  const races = details.timerEnabled === false ? regatta.races.map(cancelCountdown) : regatta.races;
+  return { ...updateEvent(regatta, details), races };
+}
+
+/** Returns the time of the last change to the event's setup or any of its races. */
+export function getLastChangeTime({ event, races }: Regatta): number {
+  return Math.max(event.updatedAt, ...races.map((race) => race.updatedAt));
+}
+
+/** Sets updatedAt on the parts of `next` that are not identical to those of `previous`. */
+export function stampChanges(previous: Regatta, next: Regatta, now: number): Regatta {
+  const unchangedRaces = new Set(previous.races);
+  return {
+    event: next.event === previous.event ? next.event : { ...next.event, updatedAt: now },
+    races: next.races.map((race) => (unchangedRaces.has(race) ? race : { ...race, updatedAt: now })),
+  };
+}

@@ -1,0 +1,73 @@
+import type { AdjustmentInput, ChangeContext, Race, RaceRef, Regatta } from '@/types';
+
+import { SCORING_CODES } from '../scoring/scoringCodes';
+import { addAdjustments, getEffectiveAdjustments, removeAdjustments } from './adjustments';
+import { getNextSequenceNumber } from './finishes';
+import { hasFinished } from './finishOrder';
+import { createRace, getAttempts, getRace, isRaceInProgress, putRace, updateRace } from './races';
+
+/** Starts the race at `startAt`, or corrects its start time. */
+export function setStartTime(race: Race, startAt: number): Race {
+  return { ...race, startAt, countdown: null, state: race.state === 'finished' ? 'finished' : 'running' };
+}
+
+export function canRecallStart(race: Race): boolean {
+  return race.startAt !== null && race.finishes.length === 0 && !race.isAbandoned;
+}
+
+/** A general recall. RRS 30.2 and 30.4 keep ZFP and BFD in force for the restart; OCS and UFD lapse. */
+export function recallStart(race: Race, now: number): Race {
+  if (!canRecallStart(race)) return race;
+  const withoutLapsedCodes = removeAdjustments(race, ({ code }) => code === 'OCS' || code === 'UFD', now);
+  return { ...withoutLapsedCodes, startAt: null, state: 'notStarted' };
+}
+
+/** Closes a race that has a finish. Of `dncCompetitorIds`, those without a finish or an adjustment are scored DNC. */
+export function closeRace(
+  regatta: Regatta,
+  raceRef: RaceRef,
+  dncCompetitorIds: readonly string[],
+  context: ChangeContext,
+): Regatta {
+  return updateRace(regatta, raceRef, (race) => {
+    if (!isRaceInProgress(race) || race.finishes.length === 0) return race;
+    const adjustmentsByCompetitorId = getEffectiveAdjustments(race);
+    const dncInputs = dncCompetitorIds
+      .filter((competitorId) => !hasFinished(race, competitorId) && !adjustmentsByCompetitorId.has(competitorId))
+      .map((competitorId): AdjustmentInput => ({ competitorId, code: 'DNC', reason: SCORING_CODES.DNC.meaning }));
+    const entrantIds = regatta.event.competitors.filter(({ classId }) => classId === race.classId).map(({ id }) => id);
+    const closure = { sequenceNumber: getNextSequenceNumber(regatta.races), entrantIds };
+    return { ...addAdjustments(race, dncInputs, context), state: 'finished', countdown: null, closure };
+  });
+}
+
+export function abandonRace(race: Race): Race {
+  return { ...race, isAbandoned: true, countdown: null };
+}
+
+/** Adds a new attempt under the number of an abandoned race. RRS 30.2 and 30.4: only ZFP and BFD carry over. */
+export function resailRace(regatta: Regatta, raceRef: RaceRef, context: ChangeContext): Regatta {
+  const abandoned = getRace(regatta.races, raceRef);
+  if (!abandoned.isAbandoned) return regatta;
+  // A ZFP carries over even when a later code, such as RET, superseded it in the abandoned attempt.
+  const zFlagPenalties = abandoned.adjustments.filter(({ code, removedAt }) => code === 'ZFP' && removedAt === null);
+  const blackFlags = [...getEffectiveAdjustments(abandoned).values()].flat().filter(({ code }) => code === 'BFD');
+  const resail = createRace(raceRef, abandoned.attempt + 1);
+  return putRace(regatta, addAdjustments(resail, [...zFlagPenalties, ...blackFlags], context));
+}
+
+/** Returns the attempt that can be reinstated: the last abandoned one, unless its resail has begun. */
+export function findReinstatableAttempt(races: readonly Race[], raceRef: RaceRef): Race | undefined {
+  const latest = getRace(races, raceRef);
+  if (latest.isAbandoned) return latest;
+  return isRaceInProgress(latest) || latest.state === 'finished' ? undefined : getAttempts(races, raceRef).at(-2);
+}
+
+/** Scores an abandoned attempt again, and drops its resail if that has not begun. */
+export function reinstateRace(regatta: Regatta, raceRef: RaceRef): Regatta {
+  const attempt = findReinstatableAttempt(regatta.races, raceRef);
+  if (!attempt) return regatta;
+  const latest = getRace(regatta.races, raceRef);
+  const races = regatta.races.filter((race) => race === attempt || race !== latest);
+  return putRace({ ...regatta, races }, { ...attempt, isAbandoned: false });
+}

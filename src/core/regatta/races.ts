@@ -1,0 +1,112 @@
+import type { BoatClass, Entry, Race, RaceRef, Regatta } from '@/types';
+import { createRange, upsertById } from '@/utils/collections';
+
+export function createRace({ classId, number }: RaceRef, attempt = 1): Race {
+  return {
+    id: `${classId}-${number}-${attempt}`,
+    classId,
+    number,
+    attempt,
+    state: 'notStarted',
+    isAbandoned: false,
+    startAt: null,
+    countdown: null,
+    finishes: [],
+    adjustments: [],
+    closure: null,
+    updatedAt: 0,
+  };
+}
+
+/** Returns the class's races in order of number and attempt. */
+export function getClassRaces(races: readonly Race[], classId: string): Race[] {
+  return races
+    .filter((race) => race.classId === classId)
+    .sort((first, second) => first.number - second.number || first.attempt - second.attempt);
+}
+
+/** Returns the recorded attempts of a race, the earliest first. */
+export function getAttempts(races: readonly Race[], raceRef: RaceRef): Race[] {
+  return getClassRaces(races, raceRef.classId).filter((race) => race.number === raceRef.number);
+}
+
+/** Returns the latest attempt of a race, or an empty race when nothing is recorded for it. */
+export function getRace(races: readonly Race[], raceRef: RaceRef): Race {
+  return getAttempts(races, raceRef).at(-1) ?? createRace(raceRef);
+}
+
+/** Adds or replaces `race`. A race without any record is removed instead. */
+export function putRace(regatta: Regatta, race: Race): Regatta {
+  const hasRecords = isRaceUsed(race) || race.adjustments.length > 0 || race.attempt > 1;
+  const races = hasRecords ? upsertById(regatta.races, race) : regatta.races.filter(({ id }) => id !== race.id);
+  return { ...regatta, races };
+}
+
+/** Applies `transition` to the latest attempt of a race. Returns `regatta` itself when the race is unchanged. */
+export function updateRace(regatta: Regatta, raceRef: RaceRef, transition: (race: Race) => Race): Regatta {
+  const race = getRace(regatta.races, raceRef);
+  const changedRace = transition(race);
+  return changedRace === race ? regatta : putRace(regatta, changedRace);
+}
+
+/** RRS 90.3(a): a race is scored when a boat has finished it and it is not abandoned. */
+export function isRaceScored(race: Race): boolean {
+  return race.finishes.length > 0 && !race.isAbandoned;
+}
+
+export function isRaceClosed(race: Race): boolean {
+  return race.state === 'finished' && !race.isAbandoned;
+}
+
+/** True for an open race that has a countdown, a start or a finish, as opposed to codes alone. */
+export function isRaceInProgress(race: Race): boolean {
+  if (race.state === 'finished' || race.isAbandoned) return false;
+  return race.startAt !== null || race.countdown !== null || race.finishes.length > 0;
+}
+
+export function isRaceOpen(race: Race): boolean {
+  if (race.state === 'finished' || race.isAbandoned) return false;
+  return isRaceInProgress(race) || race.adjustments.some((adjustment) => adjustment.removedAt === null);
+}
+
+function isRaceUsed(race: Race): boolean {
+  return race.state === 'finished' || race.isAbandoned || isRaceOpen(race);
+}
+
+/** Returns the highest race number that has any record, or 0. */
+export function getHighestUsedRaceNumber(races: readonly Race[], classId: string): number {
+  return getClassRaces(races, classId).findLast(isRaceUsed)?.number ?? 0;
+}
+
+export function findLowestUnusedRaceNumber(races: readonly Race[], boatClass: BoatClass): number | undefined {
+  const latestAttemptsByNumber = new Map(getClassRaces(races, boatClass.id).map((race) => [race.number, race]));
+  return createRange(boatClass.maxRaces).find((number) => {
+    const race = latestAttemptsByNumber.get(number);
+    return !race || !isRaceUsed(race);
+  });
+}
+
+/** Returns the race that Register opens: the class's open race, else its lowest unused number, else its last. */
+export function getDefaultRace(races: readonly Race[], boatClass: BoatClass): Race {
+  const classRaces = getClassRaces(races, boatClass.id);
+  const openRace = classRaces.findLast(isRaceInProgress) ?? classRaces.find(isRaceOpen);
+  if (openRace) return openRace;
+  const number = findLowestUnusedRaceNumber(races, boatClass) ?? boatClass.maxRaces;
+  return getRace(races, { classId: boatClass.id, number });
+}
+
+/** Returns the entries that took part in `race`, or still can, and have no finish in it. */
+export function getUnfinishedEntries(race: Race, entries: readonly Entry[]): Entry[] {
+  const finisherIds = new Set(race.finishes.map((finish) => finish.competitorId));
+  return entries.filter(
+    ({ competitorId, hasMoved }) =>
+      !finisherIds.has(competitorId) && (!hasMoved || race.closure?.entrantIds.includes(competitorId)),
+  );
+}
+
+/** Returns the state of `race` in the officer's words. A race without a finish counts as not started. */
+export function describeRaceState(race: Race): string {
+  if (race.isAbandoned) return 'Abandoned';
+  if (race.state === 'finished') return 'Finished';
+  return race.finishes.length > 0 ? 'Running' : 'Not started';
+}
