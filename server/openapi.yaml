@@ -8,7 +8,7 @@ info:
     ## Access
 
     There are no accounts. The client creates a random token of 16 to 256 characters for each event and sends it as
-    `Authorization: Bearer`. The first valid request for an event stores the token's SHA-256 hash; any other token then
+    `Authorization: Bearer`. The first request for an event stores the token's SHA-256 hash; any other token then
     gets 403. The API uses no cookies and accepts cross-origin requests from any origin.
 
     ## Limits
@@ -380,7 +380,7 @@ components:
         | --- | --- | --- |
         | `invalid_request` | 400 | The request does not match this document. |
         | `invalid_file_name` | 400 | The upload's file name breaks its rules. |
-        | `invalid_scoreboard` | 400 | The HTML is not UTF-8, is nested too deeply or has no text. |
+        | `invalid_scoreboard` | 400 | The HTML is not UTF-8, has no text, is nested too deeply or has over 500,000 elements. |
         | `invalid_recipient` | 400 | A recipient is not an email address. |
         | `token_required` | 401 | The bearer token is missing, or its length is out of range. |
         | `token_mismatch` | 403 | The event belongs to another token. |
