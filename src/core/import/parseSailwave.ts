@@ -1,0 +1,89 @@
+import { hasText } from './cells';
+import { detectColumns, parseHeader } from './detectColumns';
+import type { EntryRow, EntryTable, ReadResult } from './entryTable';
+import { type Delimiter, readCsvRecord } from './parseCsv';
+
+type SailwaveRecord = Record<string, unknown>;
+
+/** The only keys that reach the table. Others hold contact details and medical notes. */
+const COLUMNS = [
+  { key: 'compsailno', name: 'SailNo', isSharedWithAlias: true },
+  { key: 'comphelmname', name: 'HelmName', isSharedWithAlias: true },
+  { key: 'compboat', name: 'Boat', isSharedWithAlias: true },
+  { key: 'compnat', name: 'Nat', isSharedWithAlias: true },
+  { key: 'compclass', name: 'Class', isSharedWithAlias: true },
+  { key: 'compfleet', name: 'Fleet', isSharedWithAlias: false },
+  { key: 'compdivision', name: 'Division', isSharedWithAlias: false },
+];
+
+const SERIES_KEYS = [...COLUMNS.map(({ key }) => key), 'compalias', 'compexclude'].join('|');
+/** A row of `key,value,competitorHandle,raceHandle` that describes the series or a competitor. */
+const SERIES_ROW = new RegExp(`^"?(?:serversion|${SERIES_KEYS})"?([\\t;,]).*\\1"?\\d*"?\\1(?:"")?\\1? *$`, 'm');
+const COMPETITOR_ROW_START = new RegExp(`\\n"?(?:${SERIES_KEYS})\\b`, 'g');
+const SERIES_SAMPLE_LENGTH = 100_000;
+
+function isRecord(value: unknown): value is SailwaveRecord {
+  return typeof value === 'object' && value !== null;
+}
+
+function getValue(record: unknown, key: string): string {
+  const value = isRecord(record) ? record[key] : undefined;
+  return typeof value === 'string' || typeof value === 'number' ? String(value) : '';
+}
+
+function createTable(recordsByHandle: ReadonlyMap<string, unknown>): EntryTable {
+  const rows: EntryRow[] = [];
+  for (const record of recordsByHandle.values()) {
+    // An alias is the same boat in another fleet.
+    const primaryHandle = getValue(record, 'compalias');
+    const primaryRecord = primaryHandle === '0' ? undefined : recordsByHandle.get(primaryHandle);
+    const cells = COLUMNS.map(
+      ({ key, isSharedWithAlias }) => getValue(record, key) || (isSharedWithAlias ? getValue(primaryRecord, key) : ''),
+    );
+    const flag = getValue(record, 'compexclude') === '1' ? 'excluded in Sailwave' : undefined;
+    if (cells.some(hasText)) rows.push({ rowNumber: rows.length + 1, cells, flag });
+  }
+  const columnNames = COLUMNS.map(({ name }) => name);
+  return { columnNames, rows, mapping: detectColumns(parseHeader({ rowNumber: 0, cells: columnNames }), rows) };
+}
+
+function createDamageProblem(cause: string): ReadResult {
+  return {
+    problem: { kind: 'unreadable', message: `${cause} Save it from Sailwave again, or export the competitors as CSV.` },
+  };
+}
+
+/** Reads a .blw file, whose line endings are normalized. Returns null when `text` is something else. */
+export function parseSailwaveSeries(text: string): ReadResult | null {
+  const delimiter = SERIES_ROW.exec(text.slice(0, SERIES_SAMPLE_LENGTH))?.[1] as Delimiter | undefined;
+  if (!delimiter) return null;
+  const recordsByHandle = new Map<string, SailwaveRecord>();
+  // Most rows are race results, so only the matching ones are parsed. The added line feed lets the first row match,
+  // and makes each match's index that of its row in `text`.
+  for (const { index } of `\n${text}`.matchAll(COMPETITOR_ROW_START)) {
+    const { cells, flag } = readCsvRecord(text, index, delimiter);
+    const handle = cells[2]?.trim();
+    if (flag || !/^\d+$/.test(handle)) {
+      return createDamageProblem(`This Sailwave file is damaged at line ${text.slice(0, index).split('\n').length}.`);
+    }
+    const record = recordsByHandle.get(handle) ?? {};
+    record[cells[0]] = cells[1];
+    recordsByHandle.set(handle, record);
+  }
+  return { table: createTable(recordsByHandle) };
+}
+
+/** Reads Sailwave's JSON export. Returns null when `text` does not start as JSON does. */
+export function parseSailwaveJson(text: string): ReadResult | null {
+  if (!/^\s*(?:\{|\[\s*[[\]{"])/.test(text)) return null;
+  let series: unknown;
+  try {
+    series = JSON.parse(text);
+  } catch {
+    return createDamageProblem('This JSON file is incomplete or damaged.');
+  }
+  if (!isRecord(series) || !isRecord(series.competitors)) {
+    return createDamageProblem('This JSON file has no Sailwave competitors.');
+  }
+  return { table: createTable(new Map(Object.entries(series.competitors))) };
+}
