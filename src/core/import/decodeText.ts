@@ -18,7 +18,7 @@ export const TEXT_ENCODINGS = [
 /** UTF-16 read with an 8-bit encoding is valid, but has a NUL beside each ASCII character. */
 const INTERLEAVED_NULS = /(?:\u0000[\t\n\r -~]){3}/;
 /** Other text read as UTF-16 can be valid too, but has no ASCII character left. */
-const ONLY_NON_ASCII = /^[^\t\n\r -~]+$/;
+const ONLY_NON_ASCII = /^[^\u0000-\u007f]+$/;
 const SAMPLE_LENGTH = 1000;
 
 function createEncodingProblem(encoding: string): ImportProblem {

@@ -3,7 +3,7 @@ import type { ColumnMapping, EntryRow } from './entryTable';
 import { MAX_COLUMN_COUNT } from './importLimits';
 import { filterColumns, isCounterColumn, sampleColumns } from './inferColumns';
 import { type HeaderKind, matchHeader } from './matchHeader';
-import { isNationalSailNumber } from './sailingTerms';
+import { isNationalSailNumber, isSailNumber } from './sailingTerms';
 
 export interface Header {
   row: EntryRow;
@@ -13,6 +13,8 @@ export interface Header {
 
 /** Returns the index of a column that has values, trying `kinds` in order. */
 type ColumnFinder = (...kinds: HeaderKind[]) => number | null;
+
+const RACE_LABEL = /^(?:r|race ?)\d\d?$/i;
 
 export function parseHeader(row: EntryRow): Header {
   return { row, kinds: row.cells.slice(0, MAX_COLUMN_COUNT).map(matchHeader) };
@@ -26,7 +28,7 @@ function hasNameColumn({ kinds }: Header): boolean {
   return kinds.some((kind) => kind === 'boatName' || kind?.includes('.'));
 }
 
-/** Returns the header among `rows`. One that names both required columns outranks a title such as "Name:,Spring Cup". */
+/** Returns the header among `rows`. One that names both required columns outranks a title like "Name:,Spring Cup". */
 export function findHeader(rows: readonly EntryRow[]): Header | null {
   let partialHeader: Header | null = null;
   let isBelowData = false;
@@ -36,7 +38,7 @@ export function findHeader(rows: readonly EntryRow[]): Header | null {
     const header = parseHeader(row);
     if (hasSailIdColumn(header) && hasNameColumn(header)) return header;
     // Among the data, one match is a coincidence: a boat named "Skipper", or the answer "No".
-    isBelowData ||= filledCells.some((cell) => hasDigit(cell) && !/^\s*[A-Za-z]+ ?\d{1,2}\s*$/.test(cell));
+    isBelowData ||= filledCells.some((cell) => hasDigit(cell) && !RACE_LABEL.test(cell.trim()));
     const matchCount = new Set(header.kinds.filter((kind) => kind !== null && kind !== 'genericNumber')).size;
     const hasRequiredColumn = hasSailIdColumn(header) || hasNameColumn(header);
     if (hasRequiredColumn && matchCount >= (isBelowData ? 2 : 1)) partialHeader ??= header;
@@ -56,13 +58,13 @@ function detectNameColumns(findColumn: ColumnFinder): Pick<ColumnMapping, 'name'
   return { name: findColumn('owner.full'), lastName: null };
 }
 
-/** Finds sail IDs under a header that does not name them. Bare numbers could be ratings, so they need "No" or "ID". */
+/** Finds sail IDs under an unrecognized header. Bare numbers could be ratings, so they need "No" or "Boat". */
 function inferSailIdColumn({ kinds }: Header, rows: readonly EntryRow[]): number | null {
-  const columns = sampleColumns(rows);
-  const column =
+  const columns = filterColumns(sampleColumns(rows), isSailNumber).filter((column) => !isCounterColumn(column));
+  const sailColumn =
     filterColumns(columns, isNationalSailNumber).at(0) ??
-    columns.find((candidate) => kinds[candidate.index] === 'genericNumber' && !isCounterColumn(candidate));
-  return column?.index ?? null;
+    columns.find(({ index }) => kinds[index] === 'genericNumber' || kinds[index] === 'boatName');
+  return sailColumn?.index ?? null;
 }
 
 /** Maps columns by their headers. A column that is empty in all `rows` is not used. */
@@ -78,7 +80,7 @@ export function detectColumns(header: Header, rows: readonly EntryRow[]): Column
     className: findColumn('fleet', 'boatClass'),
     divisionName: findColumn('division', 'category'),
     nationality: findColumn('sailPrefix', 'nationality'),
-    boatName: findColumn('boatName'),
+    boatName: findColumn('boatName', 'teamName'),
     excluded: findColumn('excluded'),
   };
 }

@@ -14,6 +14,7 @@ export const COLUMN_TERMS = {
   boatName: `boat, boat name, name boat, yacht, yacht name, name yacht, vessel, vessel name, boot, bootsname,
     yachtname, schiffsname, bootnaam, scheepsnaam, bateau, nom bateau, bådnavn, båtnavn, båtnamn, vene, veneen nimi,
     barco, nombre barco, nome barco, barca, imbarcazione, nome barca, jacht, nazwa jachtu`,
+  teamName: 'team, team name, mannschaft, équipage, equipaggio, tripulación, załoga',
   fleet: 'fleet, fleet name, flotte, flota, flotta, frota, vloot',
   boatClass: `class, class name, boat class, class boat, dinghy class, race class, klasse, bootsklasse, klass,
     bådklasse, båtklasse, båtklass, classe, clase, luokka, klasa, třída, класс`,

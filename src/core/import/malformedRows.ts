@@ -8,24 +8,24 @@ function hasMergedLines({ cells }: EntryRow, columnCount: number, delimiter: Del
   return text.includes('\n') && text.split('\n').every((line) => line.split(delimiter).length === columnCount);
 }
 
-/** Flags the rows whose cells do not line up with the header, which would give a wrong name or class. */
+/** Flags the rows whose cells do not line up with `referenceCells`: the header, or else the first row. */
 export function flagMalformedRows(
   rows: readonly EntryRow[],
-  headerCells: readonly string[],
+  referenceCells: readonly string[],
   mapping: ColumnMapping,
   delimiter: Delimiter,
 ): EntryRow[] {
-  const columnCount = headerCells.length;
+  const columnCount = referenceCells.length;
   const lastMappedIndex = Math.max(...Object.values(mapping).map((index) => index ?? 0));
   const hasExtraCells = ({ cells }: EntryRow): boolean => cells.length > columnCount;
-  const isHeaderShort = isMajority(rows, hasExtraCells);
+  const isReferenceShort = isMajority(rows, hasExtraCells);
 
   const hasSplitCell = ({ cells }: EntryRow): boolean => {
     // An unquoted "Pryce, Owen" leaves a cell that starts with a space.
     const isContinuation = (cell: string, index: number): boolean =>
-      index > 0 && /^ \S/.test(cell) && !headerCells[1].startsWith(' ');
+      index > 0 && /^ \S/.test(cell) && !referenceCells.at(1)?.startsWith(' ');
     if (cells.slice(0, lastMappedIndex + 2).some(isContinuation)) return true;
-    return !isHeaderShort && lastMappedIndex === columnCount - 1 && cells.slice(columnCount).some(hasText);
+    return !isReferenceShort && lastMappedIndex === columnCount - 1 && cells.slice(columnCount).some(hasText);
   };
 
   return rows.map((row) => {

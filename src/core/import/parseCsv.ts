@@ -12,16 +12,23 @@ interface CsvRecord {
 
 export const UNCLOSED_QUOTE_FLAG = 'a quotation mark is not closed';
 
+const SPACES = / */y;
+const LINE_FEEDS = /\n*/y;
 const UNQUOTED_CELL_PATTERNS: Record<Delimiter, RegExp> = { '\t': /[^\t\n]*/y, ';': /[^;\n]*/y, ',': /[^,\n]*/y };
 
 export function normalizeLineEndings(text: string): string {
   return text.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
 }
 
+/** Returns the index after the match at `startIndex` of `pattern`, which is sticky and can match nothing. */
+function skipMatch(text: string, startIndex: number, pattern: RegExp): number {
+  pattern.lastIndex = startIndex;
+  pattern.test(text);
+  return pattern.lastIndex;
+}
+
 function skipSpaces(text: string, startIndex: number): number {
-  let index = startIndex;
-  while (text[index] === ' ') index += 1;
-  return index;
+  return text[startIndex] === ' ' ? skipMatch(text, startIndex, SPACES) : startIndex;
 }
 
 /** Returns the index of the first quote after `openingIndex` that is not doubled, or -1. */
@@ -43,22 +50,30 @@ function appendQuotedCell(record: CsvRecord, text: string, startIndex: number, d
   return true;
 }
 
-/** Quotes are literal here, so an unclosed one affects only its own record. */
+/** The cell ends at the next delimiter whatever its quotes, so an unclosed one affects only its own record. */
 function appendUnquotedCell(record: CsvRecord, text: string, startIndex: number, delimiter: Delimiter): void {
-  const pattern = UNQUOTED_CELL_PATTERNS[delimiter];
-  pattern.lastIndex = startIndex;
-  pattern.test(text);
-  const cell = text.slice(startIndex, pattern.lastIndex);
+  record.endIndex = skipMatch(text, startIndex, UNQUOTED_CELL_PATTERNS[delimiter]);
+  const cell = text.slice(startIndex, record.endIndex);
   if (cell.trimStart().startsWith('"') && cell.split('"').length % 2 === 0) record.flag = UNCLOSED_QUOTE_FLAG;
-  record.cells.push(cell);
-  record.endIndex = pattern.lastIndex;
+  // Some programs quote a cell without doubling the quotes in it: "Al "Bud" Fox".
+  const hasOuterQuotes = cell[0] === '"' && cell.endsWith('"');
+  record.cells.push(hasOuterQuotes ? cell.slice(1, -1) : cell);
+}
+
+/** The fast path, for a line with no quotes or with exactly two around each cell. Returns null for any other. */
+function splitUniformLine(line: string, delimiter: Delimiter): string[] | null {
+  if (!line.includes('"')) return line.split(delimiter);
+  if (line.length < 2 || line[0] !== '"' || line[line.length - 1] !== '"') return null;
+  const cells = line.slice(1, -1).split(`"${delimiter}"`);
+  return cells.join('').includes('"') ? null : cells;
 }
 
 /** Reads the record that starts at `startIndex` of `text`, whose line endings are normalized. */
 export function readCsvRecord(text: string, startIndex: number, delimiter: Delimiter): CsvRecord {
   const lineFeedIndex = text.indexOf('\n', startIndex);
   const line = text.slice(startIndex, lineFeedIndex === -1 ? text.length : lineFeedIndex);
-  if (!line.includes('"')) return { cells: line.split(delimiter), endIndex: startIndex + line.length };
+  const cells = splitUniformLine(line, delimiter);
+  if (cells) return { cells, endIndex: startIndex + line.length };
 
   const record: CsvRecord = { cells: [], endIndex: startIndex - 1 };
   do {
@@ -72,10 +87,12 @@ export function readCsvRecord(text: string, startIndex: number, delimiter: Delim
 export function parseCsv(text: string, delimiter: Delimiter, maxRowCount: number): EntryRow[] {
   const rows: EntryRow[] = [];
   let startIndex = 0;
-  for (let rowNumber = 1; startIndex < text.length && rows.length < maxRowCount; rowNumber += 1) {
+  let rowNumber = 1;
+  while (startIndex < text.length && rows.length < maxRowCount) {
     const { cells, endIndex, flag } = readCsvRecord(text, startIndex, delimiter);
     if (cells.some(hasText)) rows.push({ rowNumber, cells, flag });
-    startIndex = endIndex + 1;
+    startIndex = skipMatch(text, endIndex, LINE_FEEDS);
+    rowNumber += startIndex - endIndex;
   }
   return rows;
 }

@@ -19,7 +19,8 @@ const COLUMNS = [
 const SERIES_KEYS = [...COLUMNS.map(({ key }) => key), 'compalias', 'compexclude'].join('|');
 /** A row of `key,value,competitorHandle,raceHandle` that describes the series or a competitor. */
 const SERIES_ROW = new RegExp(`^"?(?:serversion|${SERIES_KEYS})"?([\\t;,]).*\\1"?\\d*"?\\1(?:"")?\\1? *$`, 'm');
-const COMPETITOR_ROW_START = new RegExp(`\\n"?(?:${SERIES_KEYS})\\b`, 'g');
+/** The start of a row to parse. Nearly all records have an alias and exclusion of 0, which are skipped. */
+const COMPETITOR_ROW_START = new RegExp(`\\n"?(?=comp)(?!comp(?:alias|exclude)\\W{1,3}0\\b)(?:${SERIES_KEYS})\\b`, 'g');
 const SERIES_SAMPLE_LENGTH = 100_000;
 
 function isRecord(value: unknown): value is SailwaveRecord {

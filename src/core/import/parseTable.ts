@@ -53,12 +53,17 @@ function parseTableWithoutHeader(text: string, delimiter: Delimiter): EntryTable
   const laterMapping = inferColumns(laterRows);
   const firstSailId = rows.length > 0 ? getCellText(rows[0], laterMapping.sailId) : '';
   if (firstSailId === '' || hasDigit(firstSailId)) {
-    return { columnNames: createColumnNames([], rows), rows, mapping: inferColumns(rows) };
+    const mapping = inferColumns(rows);
+    const checkedRows = flagMalformedRows(rows, rows.at(0)?.cells ?? [], mapping, delimiter);
+    return { columnNames: createColumnNames([], rows), rows: checkedRows, mapping };
   }
   // A word above a column of sail numbers is probably a header in an unknown language. It stays visible in case not.
   return {
     columnNames: createColumnNames(rows[0].cells, laterRows),
-    rows: [{ ...rows[0], flag: 'read as the column names' }, ...laterRows],
+    rows: [
+      { ...rows[0], flag: 'read as the column names' },
+      ...flagMalformedRows(laterRows, rows[0].cells, laterMapping, delimiter),
+    ],
     mapping: laterMapping,
   };
 }

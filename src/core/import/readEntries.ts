@@ -21,6 +21,11 @@ function findBinaryProblem(text: string): ImportProblem | null {
   };
 }
 
+/** Removes the backticks that chat apps put around preformatted text. */
+function stripCodeFence(text: string): string {
+  return text.startsWith('```') ? text.replace(/```(?:[a-z]+$)?/gm, '') : text;
+}
+
 /** Reads text that was pasted from a spreadsheet or a message, or decoded from a file. */
 export function readEntryText(source: string): ReadResult {
   const sourceProblem =
@@ -29,7 +34,7 @@ export function readEntryText(source: string): ReadResult {
     findBinaryProblem(source);
   if (sourceProblem) return { problem: sourceProblem };
 
-  const text = normalizeLineEndings(source.replace(/^\ufeff/, ''));
+  const text = normalizeLineEndings(stripCodeFence(source.replace(/^\ufeff/, '')));
   const result = parseSailwaveJson(text) ?? parseSailwaveSeries(text) ?? { table: parseTable(text) };
   if ('problem' in result) return result;
   if (result.table.rows.length === 0) {
