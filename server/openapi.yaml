@@ -16,6 +16,7 @@ info:
     | Limit | Value | Error code |
     | --- | --- | --- |
     | Request body | 5 MB (5,242,880 bytes) | `body_too_large` |
+    | Scoreboard | 500,000 elements, 512 deep; 5,000 headings and tables; 5 MB of escaped text | `invalid_scoreboard` |
     | Recipients of one email | 20 | `invalid_request` |
     | Requests for one event | burst of 120, then 2 a second | `rate_limited` |
     | Requests from one client address | burst of 600, then 10 a second | `rate_limited` |
@@ -27,7 +28,7 @@ info:
     `deviceId` identifies a phone. `revision` is that phone's own counter: it increases for every new upload and every
     take-down, and stays the same when a request is repeated. The server keeps the highest accepted revision of each
     phone for each event, so a delayed or repeated request never replaces newer results. A refused request uses up no
-    revision. Requests without `deviceId` count as one further phone; requests without `revision` are not ordered.
+    revision. Uploads without `deviceId` count as one further phone; requests without `revision` are not ordered.
 
     ## Markup contract
 
@@ -380,7 +381,7 @@ components:
         | --- | --- | --- |
         | `invalid_request` | 400 | The request does not match this document. |
         | `invalid_file_name` | 400 | The upload's file name breaks its rules. |
-        | `invalid_scoreboard` | 400 | The HTML is not UTF-8, has no text, is nested too deeply or has over 500,000 elements. |
+        | `invalid_scoreboard` | 400 | The HTML is not UTF-8, has no text, or exceeds a limit. |
         | `invalid_recipient` | 400 | A recipient is not an email address. |
         | `token_required` | 401 | The bearer token is missing, or its length is out of range. |
         | `token_mismatch` | 403 | The event belongs to another token. |

@@ -29,9 +29,12 @@ export function createServerEnvironment(): Record<string, string> {
     LISTEN_ADDRESS: listenAddress,
     PUBLIC_BASE_URL: listenUrl.origin,
     RESULTS_DIRECTORY: path.resolve('dev/.data/results'),
-    SMTP_URL: `smtp://127.0.0.1:${SMTP_PORT}`,
-    EMAIL_FROM: 'Fleetline <results@club.example>',
-    EMAIL_ALLOWED_RECIPIENTS: '*',
+    // Allowing every recipient is safe only with the local mailbox.
+    ...(process.env.SMTP_URL === undefined && {
+      SMTP_URL: `smtp://127.0.0.1:${SMTP_PORT}`,
+      EMAIL_FROM: 'Fleetline <results@club.example>',
+      EMAIL_ALLOWED_RECIPIENTS: '*',
+    }),
   };
   return Object.fromEntries(Object.entries(defaults).map(([name, value]) => [name, process.env[name] ?? value]));
 }

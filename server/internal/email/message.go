@@ -7,9 +7,9 @@ import (
 	netmail "net/mail"
 	"strings"
 
-	"github.com/wneessen/go-mail"
-
 	"fleetline/server/internal/scoreboard"
+
+	"github.com/wneessen/go-mail"
 )
 
 //go:embed message.gohtml

@@ -10,15 +10,16 @@ import (
 	"strings"
 	"time"
 
+	"fleetline/server/internal/event"
+	"fleetline/server/internal/ratelimit"
+
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/google/uuid"
 	"github.com/labstack/echo/v5"
 	"github.com/labstack/echo/v5/middleware"
 	validator "github.com/oapi-codegen/echo-v5-middleware"
-
-	"fleetline/server/internal/event"
-	"fleetline/server/internal/ratelimit"
+	"golang.org/x/sync/semaphore"
 )
 
 const (
@@ -36,7 +37,7 @@ func newEventGuards(spec *openapi3.T, authorizer *event.Authorizer) []echo.Middl
 	return []echo.MiddlewareFunc{
 		limitClientRate(ratelimit.New("requests per client address", 600, time.Second/10)),
 		middleware.BodyLimit(maxBodyBytes),
-		newGuard(bufferBody),
+		bufferBody(semaphore.NewWeighted(2 * maxBodyBytes)),
 		authorizeEvent(authorizer, ratelimit.New("requests per event", 120, time.Second/2)),
 		validator.OapiRequestValidatorWithOptions(spec, &validator.Options{
 			Options: openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc},
@@ -69,16 +70,25 @@ func getClientKey(ctx context.Context) string {
 }
 
 // bufferBody reads the body ahead of the validator, which would report an oversized chunked body as 400.
-func bufferBody(c *echo.Context) error {
-	body, err := io.ReadAll(c.Request().Body)
-	if errors.Is(err, echo.ErrStatusRequestEntityTooLarge) {
-		return err
+// A parsed body takes many times its size in memory, so the request then waits for its share of processingBytes.
+func bufferBody(processingBytes *semaphore.Weighted) echo.MiddlewareFunc {
+	return func(next echo.HandlerFunc) echo.HandlerFunc {
+		return func(c *echo.Context) error {
+			body, err := io.ReadAll(c.Request().Body)
+			if errors.Is(err, echo.ErrStatusRequestEntityTooLarge) {
+				return err
+			}
+			if err != nil {
+				return echo.NewHTTPError(http.StatusBadRequest, "the request body is incomplete")
+			}
+			c.Request().Body = io.NopCloser(bytes.NewReader(body))
+			if err := processingBytes.Acquire(c.Request().Context(), int64(len(body))); err != nil {
+				return err
+			}
+			defer processingBytes.Release(int64(len(body)))
+			return next(c)
+		}
 	}
-	if err != nil {
-		return echo.NewHTTPError(http.StatusBadRequest, "the request body is incomplete")
-	}
-	c.Request().Body = io.NopCloser(bytes.NewReader(body))
-	return nil
 }
 
 // authorizeEvent applies the event's limit after the token check, so only the token's holder can exhaust it.

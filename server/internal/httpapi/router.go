@@ -2,18 +2,20 @@
 package httpapi
 
 import (
+	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net"
 	"net/http"
 	"strings"
 
-	"github.com/labstack/echo/v5"
-	"github.com/labstack/echo/v5/middleware"
-
 	"fleetline/server/internal/event"
 	"fleetline/server/internal/openapi"
 	"fleetline/server/internal/site"
+
+	"github.com/labstack/echo/v5"
+	"github.com/labstack/echo/v5/middleware"
 )
 
 const preflightMaxAgeSeconds = 7200
@@ -33,6 +35,7 @@ func NewRouter(options RouterOptions) (*echo.Echo, error) {
 	router.Logger = options.Logger
 	router.IPExtractor = newIPExtractor(options.TrustedProxies)
 	router.HTTPErrorHandler = newErrorHandler(options.Site)
+	router.Pre(middleware.RemoveTrailingSlash())
 	router.Use(
 		logRequests(options.Logger),
 		middleware.Recover(),
@@ -83,6 +86,8 @@ func logRequests(logger *slog.Logger) echo.MiddlewareFunc {
 				"method", values.Method, "route", values.RoutePath, "status", values.Status, "duration", values.Latency,
 			}
 			switch {
+			case errors.Is(values.Error, context.Canceled):
+				// The client disconnected, which is no failure of the server.
 			case values.Status >= http.StatusInternalServerError:
 				logger.ErrorContext(ctx, "request failed", append(attributes, "error", values.Error)...)
 			case values.Status >= http.StatusBadRequest || values.Method != http.MethodGet:

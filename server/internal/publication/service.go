@@ -1,6 +1,7 @@
 package publication
 
 import (
+	"cmp"
 	"context"
 	"crypto/sha256"
 	"errors"
@@ -8,12 +9,12 @@ import (
 	"log/slog"
 	"time"
 
+	"fleetline/server/internal/event"
+	"fleetline/server/internal/scoreboard"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
-
-	"fleetline/server/internal/event"
-	"fleetline/server/internal/scoreboard"
 )
 
 // Upload is one request to publish a scoreboard.
@@ -86,6 +87,7 @@ func (s *Service) TakeDown(ctx context.Context, eventID uuid.UUID, origin Origin
 			return err
 		}
 		current.ContentHash = ""
+		origin.DeviceID = cmp.Or(origin.DeviceID, current.DeviceID)
 		return saveChange(tx, current, origin)
 	})
 	if err != nil {

@@ -7,6 +7,8 @@ import (
 	"golang.org/x/net/html/atom"
 )
 
+var textEscaper = strings.NewReplacer("&", "&amp;", "<", "&lt;", ">", "&gt;")
+
 // markupWriter serializes a sanitized tree. It escapes all text and attribute values.
 type markupWriter struct {
 	strings.Builder
@@ -34,7 +36,7 @@ func (w *markupWriter) writeChildren(parent *html.Node, writeChild func(*html.No
 		if child.Type == html.ElementNode {
 			writeChild(child)
 		} else {
-			w.WriteString(html.EscapeString(child.Data))
+			w.WriteString(textEscaper.Replace(child.Data))
 		}
 	}
 }

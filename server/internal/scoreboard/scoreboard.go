@@ -17,10 +17,8 @@ import (
 var ErrInvalid = errors.New("invalid scoreboard")
 
 const (
-	// maxElementCount bounds the memory of one parsed tree.
-	maxElementCount = 500_000
-	defaultTitle    = "Results"
-	classPattern    = `(event|club|status|as-of|boat-class|summary|rules|notice|standings|series|rank|sail-id|name|race|` +
+	defaultTitle = "Results"
+	classPattern = `(event|club|status|as-of|boat-class|summary|rules|notice|standings|series|rank|sail-id|name|race|` +
 		`total|net|discarded|coded|code|note|tie-note|running-race|finishers|race-times|races|code-key)`
 )
 
@@ -47,17 +45,16 @@ func Parse(source string) (*Scoreboard, error) {
 	if !utf8.ValidString(source) {
 		return nil, fmt.Errorf("%w: the HTML is not UTF-8", ErrInvalid)
 	}
-	sanitized := policy.Sanitize(source)
-	if elementCount := strings.Count(sanitized, "<") - strings.Count(sanitized, "</"); elementCount > maxElementCount {
-		return nil, fmt.Errorf("%w: %d elements exceed the limit of %d", ErrInvalid, elementCount, maxElementCount)
-	}
-	document, err := html.Parse(strings.NewReader("<!doctype html><body>" + sanitized))
+	document, err := html.Parse(strings.NewReader("<!doctype html><body>" + policy.Sanitize(source)))
 	if err != nil {
 		return nil, fmt.Errorf("%w: %w", ErrInvalid, err)
 	}
 	root := findElement(document, atom.Body)
 	if !hasText(root) {
 		return nil, fmt.Errorf("%w: the HTML has no text", ErrInvalid)
+	}
+	if err := checkLimits(root); err != nil {
+		return nil, err
 	}
 	return &Scoreboard{root: root}, nil
 }

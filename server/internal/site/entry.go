@@ -4,9 +4,9 @@ import (
 	"errors"
 	"net/http"
 
-	"github.com/labstack/echo/v5"
-
 	"fleetline/server/internal/publication"
+
+	"github.com/labstack/echo/v5"
 )
 
 type entryPageData struct {

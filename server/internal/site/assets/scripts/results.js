@@ -26,10 +26,22 @@
     });
   }
 
+  /** The pinned columns hide the cut edge that would show that a table scrolls. */
+  function markOverflowingTables() {
+    var containers = Fleetline.findAll(scoreboard, '.table-scroll');
+    var overflowFlags = containers.map(function (container) {
+      return container.scrollWidth > container.clientWidth;
+    });
+    containers.forEach(function (container, index) {
+      container.classList.toggle('overflowing', overflowFlags[index]);
+    });
+  }
+
   function enhanceScoreboard() {
     var wideCell = scoreboard.querySelector('thead th:nth-child(' + (MAX_PORTRAIT_COLUMN_COUNT + 1) + ')');
     document.body.classList.toggle('has-wide-table', wideCell !== null);
     Fleetline.insertNavigation(scoreboard);
+    markOverflowingTables();
   }
 
   function replaceScoreboard(html) {
@@ -51,5 +63,7 @@
   }
 
   enhanceScoreboard();
+  window.addEventListener('resize', markOverflowingTables);
+  document.fonts.ready.then(markOverflowingTables);
   Fleetline.watchResults(replaceScoreboard);
 })(window.Fleetline);

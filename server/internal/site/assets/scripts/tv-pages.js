@@ -34,7 +34,11 @@
         boatClass.summary = element.textContent;
       }
     });
-    return sections.length > 0 ? sections : [{ boatClass: boatClass, caption: '', notice: 'No results yet.' }];
+    if (sections.length > 0) return sections;
+    var paragraphs = Fleetline.findAll(scoreboard, 'p:not([class])').map(function (paragraph) {
+      return paragraph.textContent;
+    });
+    return [{ boatClass: boatClass, caption: caption, notice: paragraphs.join(' ') || 'No results yet.' }];
   }
 
   /** Returns at least one page. `getRowsPerPage` receives a table's number of header rows. */

@@ -6,6 +6,8 @@
   var PREFERRED_SCORE_WIDTH_RATIO = 0.087;
   // No screen holds more races legibly, so earlier ones are not measured.
   var MAX_RACE_COUNT = 14;
+  // With more races, a scoring code goes under its points instead of beside them.
+  var MAX_SPACIOUS_RACE_COUNT = 5;
 
   function sumWidths(columns) {
     return columns.reduce(function (total, column) {
@@ -44,6 +46,7 @@
       return copy;
     }
     var table = Fleetline.createElement('table', source.className);
+    if (columns && columns.filter(isRace).length > MAX_SPACIOUS_RACE_COUNT) table.classList.add('compact');
     Fleetline.replaceChildren(table.createTHead(), source.headerRows.map(copyRow));
     Fleetline.replaceChildren(table.createTBody(), bodyRows.map(copyRow));
     Fleetline.replaceChildren(stage, [table]);

@@ -4,12 +4,13 @@
 
   var PAGE_DURATION_MS = 12000;
   var TICK_INTERVAL_MS = 250;
-  var MAX_CLASS_BUTTON_COUNT = 4;
+  var LONG_TITLE_LENGTH = 44;
   // These equal the row heights in tv-tables.css.
   var HEADER_ROW_HEIGHT_REM = 1.8;
   var BODY_ROW_HEIGHT_REM = 2.25;
 
   var template = document.getElementById('scoreboard');
+  var title = document.getElementById('title');
   var stage = document.getElementById('stage');
   var pages = [];
   var pageIndex = 0;
@@ -45,9 +46,15 @@
       if (index === starts.currentIndex) button.setAttribute('aria-current', 'true');
       return button;
     });
-    var firstIndex = Math.max(0, Math.min(starts.currentIndex - 1, buttons.length - MAX_CLASS_BUTTON_COUNT));
-    var shownButtons = buttons.slice(firstIndex, firstIndex + MAX_CLASS_BUTTON_COUNT);
-    Fleetline.replaceChildren(document.getElementById('classes'), shownButtons);
+    var container = document.getElementById('classes');
+    Fleetline.replaceChildren(container, buttons);
+    // The title has priority: remove the buttons farthest from the current one until it fits.
+    var firstIndex = 0;
+    var lastIndex = buttons.length - 1;
+    while (firstIndex < lastIndex && title.scrollWidth > title.clientWidth) {
+      var isLastFarther = lastIndex - starts.currentIndex > starts.currentIndex - firstIndex;
+      container.removeChild(buttons[isLastFarther ? lastIndex-- : firstIndex++]);
+    }
   }
 
   function drawDetails(section) {
@@ -69,7 +76,8 @@
     stage.textContent = '';
     setText('race-range', '');
     if (!page) return;
-    setText('title', readText('h1'));
+    title.textContent = readText('h1');
+    title.classList.toggle('long', title.textContent.length > LONG_TITLE_LENGTH);
     setText('page-number', (isPaused ? 'Paused · ' : '') + 'Page ' + (pageIndex + 1) + ' of ' + pages.length);
     drawClassButtons();
     drawDetails(page.section);

@@ -183,6 +183,7 @@ a {
 .message > p {
   color: var(--secondary-text);
   font-size: 1.0625rem;
+  text-wrap: balance;
 }
 
 .emblem {

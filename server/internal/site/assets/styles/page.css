@@ -21,7 +21,7 @@
 }
 
 .site-header .brand {
-  min-height: 72px;
+  min-height: 4.5rem;
 }
 
 .site-header :focus-visible {
@@ -32,10 +32,10 @@
   display: flex;
   align-items: center;
   justify-content: center;
-  min-height: 48px;
-  padding: 0 20px;
+  min-height: 3rem;
+  padding: 0 1.25rem;
   border: 1px solid var(--primary);
-  border-radius: 24px;
+  border-radius: 1.5rem;
   background: transparent;
   color: var(--primary);
   font: inherit;
@@ -54,9 +54,9 @@
 }
 
 .button svg {
-  width: 22px;
-  height: 22px;
-  margin-right: 8px;
+  width: 1.375rem;
+  height: 1.375rem;
+  margin-right: 0.5rem;
   fill: none;
   stroke: currentColor;
   stroke-width: 2;
@@ -75,10 +75,10 @@
 }
 
 .code-form {
-  margin-top: 24px;
-  padding: 20px;
+  margin-top: 1.5rem;
+  padding: 1.25rem;
   border: 1px solid var(--divider);
-  border-radius: 16px;
+  border-radius: 1rem;
   background: var(--surface);
   text-align: left;
 }
@@ -90,10 +90,10 @@
 
 .code-form input {
   width: 100%;
-  margin: 8px 0 4px;
-  padding: 8px;
+  margin: 0.5rem 0 0.25rem;
+  padding: 0.5rem;
   border: 1px solid var(--secondary-text);
-  border-radius: 12px;
+  border-radius: 0.75rem;
   background: transparent;
   color: inherit;
   font: 700 2.25rem var(--condensed);
@@ -110,9 +110,16 @@
 
 .code-form .button {
   width: 100%;
-  margin-top: 12px;
+  margin-top: 0.75rem;
 }
 
 .field-error {
   color: var(--error);
+}
+
+/* The code is often typed on a TV, from across a room. */
+@media (min-width: 1800px) and (min-height: 900px) {
+  .entry-page {
+    font-size: 2.2vh;
+  }
 }

@@ -23,7 +23,8 @@ body {
 
 .site-header,
 .site-footer,
-.navigation {
+.navigation,
+.table-scroll.overflowing::before {
   display: none;
 }
 
@@ -78,7 +79,7 @@ tr,
 }
 
 .has-wide-table .series {
-  font-size: 7pt;
+  font-size: 6.5pt;
 }
 
 .has-wide-table .series td {
@@ -91,6 +92,7 @@ tr,
 }
 
 .has-wide-table .series .competitor {
+  width: 9rem;
   min-width: 7rem;
 }
 

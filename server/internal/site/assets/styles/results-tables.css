@@ -1,9 +1,22 @@
 .table-scroll {
+  --rank-width: 3.25rem;
   overflow-x: auto;
   margin-top: 8px;
   border: 1px solid var(--divider);
   border-radius: 16px;
   background: var(--surface);
+}
+
+.table-scroll.overflowing::before {
+  content: 'Scroll sideways for more columns \203a';
+  position: -webkit-sticky;
+  position: sticky;
+  left: 0;
+  display: block;
+  padding: 4px 16px;
+  color: var(--secondary-text);
+  font-size: 0.8125rem;
+  text-align: right;
 }
 
 table {
@@ -38,8 +51,7 @@ td {
 
 .series .race,
 .series .total {
-  width: 4.5rem;
-  min-width: 2.25rem;
+  min-width: 2rem;
 }
 
 .discarded,
@@ -69,8 +81,8 @@ td .code {
 
 .scoreboard .rank {
   left: 0;
-  width: 3.25rem;
-  min-width: 3.25rem;
+  width: var(--rank-width);
+  min-width: var(--rank-width);
   padding: 0;
   text-align: center;
 }
@@ -80,11 +92,15 @@ td .code {
 }
 
 .competitor {
-  left: 3.25rem;
+  left: var(--rank-width);
   min-width: 17rem;
   padding-left: 4px;
   font-weight: 500;
   white-space: normal;
+}
+
+.series .competitor {
+  width: 32%;
 }
 
 .competitor > span {
@@ -128,6 +144,7 @@ td .code {
 
 @media screen and (max-width: 640px) {
   .table-scroll {
+    --rank-width: 2.75rem;
     margin-right: -16px;
     margin-left: -16px;
     border-width: 0 0 1px;

@@ -56,7 +56,7 @@ th * {
   display: inline-block;
   overflow: hidden;
   text-overflow: ellipsis;
-  vertical-align: middle;
+  vertical-align: top;
 }
 
 .sail-id {
@@ -92,4 +92,20 @@ tbody .sail-id {
   background: var(--primary-container);
   font-size: 1.375rem;
   font-weight: 700;
+}
+
+.compact td,
+.compact .race {
+  padding: 0 0.35rem;
+}
+
+.compact .code {
+  display: block;
+  font-size: 0.55em;
+  font-weight: 700;
+  line-height: 1;
+}
+
+.compact .coded {
+  line-height: 1.05;
 }

@@ -54,6 +54,11 @@ body {
   flex: 1;
   margin-right: 1rem;
   font-size: 1.9rem;
+  line-height: 2.3rem;
+}
+
+#title.long {
+  font-size: 1.3rem;
 }
 
 #classes {
@@ -62,7 +67,7 @@ body {
 }
 
 #classes button {
-  max-width: 7rem;
+  max-width: 16rem;
   margin-left: 0.5rem;
   padding: 0 0.75rem;
   border: 0.05rem solid var(--divider);
@@ -78,7 +83,6 @@ body {
 }
 
 #classes button[aria-current] {
-  max-width: 18rem;
   border-color: var(--primary);
   background: var(--primary-container);
   color: var(--primary);
