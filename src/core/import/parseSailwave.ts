@@ -19,8 +19,13 @@ const COLUMNS = [
 const SERIES_KEYS = [...COLUMNS.map(({ key }) => key), 'compalias', 'compexclude'].join('|');
 /** A row of `key,value,competitorHandle,raceHandle` that describes the series or a competitor. */
 const SERIES_ROW = new RegExp(`^"?(?:serversion|${SERIES_KEYS})"?([\\t;,]).*\\1"?\\d*"?\\1(?:"")?\\1? *$`, 'm');
-/** The start of a row to parse. Nearly all records have an alias and exclusion of 0, which are skipped. */
-const COMPETITOR_ROW_START = new RegExp(`\\n"?(?=comp)(?!comp(?:alias|exclude)\\W{1,3}0\\b)(?:${SERIES_KEYS})\\b`, 'g');
+/** Nearly all records have an alias and an exclusion of 0, which say nothing. */
+const DEFAULT_VALUE_ROW = 'comp(?:alias|exclude)\\W{1,3}0\\b';
+/** Captures the key of a competitor's row and, in the form that Sailwave usually writes, its value and handle. */
+const COMPETITOR_ROW = new RegExp(
+  `\\n"?(?=comp)(?!${DEFAULT_VALUE_ROW})(${SERIES_KEYS})\\b(?:","([^"\\n]*)","(\\d+)")?`,
+  'g',
+);
 const SERIES_SAMPLE_LENGTH = 100_000;
 
 function isRecord(value: unknown): value is SailwaveRecord {
@@ -54,6 +59,12 @@ function createDamageProblem(cause: string): ReadResult {
   };
 }
 
+/** Returns the key, value and handle of the row at `startIndex`, or null when it is malformed. */
+function readSeriesRow(text: string, startIndex: number, delimiter: Delimiter): string[] | null {
+  const { cells, flag } = readCsvRecord(text, startIndex, delimiter);
+  return !flag && /^ *\d+ *$/.test(cells[2] ?? '') ? cells : null;
+}
+
 /** Reads a .blw file, whose line endings are normalized. Returns null when `text` is something else. */
 export function parseSailwaveSeries(text: string): ReadResult | null {
   const delimiter = SERIES_ROW.exec(text.slice(0, SERIES_SAMPLE_LENGTH))?.[1] as Delimiter | undefined;
@@ -61,12 +72,13 @@ export function parseSailwaveSeries(text: string): ReadResult | null {
   const recordsByHandle = new Map<string, SailwaveRecord>();
   // Most rows are race results, so only the matching ones are parsed. The added line feed lets the first row match,
   // and makes each match's index that of its row in `text`.
-  for (const { index } of `\n${text}`.matchAll(COMPETITOR_ROW_START)) {
-    const { cells, flag } = readCsvRecord(text, index, delimiter);
-    const handle = cells[2]?.trim();
-    if (flag || !/^\d+$/.test(handle)) {
-      return createDamageProblem(`This Sailwave file is damaged at line ${text.slice(0, index).split('\n').length}.`);
+  for (const match of `\n${text}`.matchAll(COMPETITOR_ROW)) {
+    const cells = match[3] ? match.slice(1) : readSeriesRow(text, match.index, delimiter);
+    if (!cells) {
+      const lineNumber = text.slice(0, match.index).split('\n').length;
+      return createDamageProblem(`This Sailwave file is damaged at line ${lineNumber}.`);
     }
+    const handle = cells[2];
     const record = recordsByHandle.get(handle) ?? {};
     record[cells[0]] = cells[1];
     recordsByHandle.set(handle, record);
