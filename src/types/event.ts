@@ -7,6 +7,8 @@ export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
 /** Milliseconds since the Unix epoch, within the range of Date. */
 export const timestampSchema = z.int().min(0).max(8.64e15);
 
+export const UPLOAD_FILE_NAME_PATTERN = /^[^\\/:*?"<>|\u0000-\u001f\u007f-\u009f]+\.html?$/i;
+
 const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
 
 const boatClassSchema = z.object({
@@ -37,15 +39,18 @@ const competitorSchema = classEntrySchema.extend({
 });
 
 export const regattaEventSchema = z.object({
-  id: idSchema,
+  id: z.uuid(),
   name: nameSchema,
   createdAt: timestampSchema,
   /** The last change to the setup. Each race has its own updatedAt. */
   updatedAt: timestampSchema,
-  uploadFileName: nameSchema,
+  uploadFileName: nameSchema.regex(UPLOAD_FILE_NAME_PATTERN),
   timerEnabled: z.boolean(),
   /** The secret that authorizes changes to the results page. Null until the event is first shared. */
-  publishToken: z.string().min(1).max(200).nullable(),
+  publishToken: z
+    .string()
+    .regex(/^[\w-]{16,256}$/)
+    .nullable(),
   /** In display order. */
   classes: z.array(boatClassSchema),
   divisions: z.array(divisionSchema),

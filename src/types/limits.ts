@@ -6,3 +6,5 @@ export const MAX_RACES = 40;
 export const MAX_COMPETITORS_PER_EVENT = 5000;
 export const MAX_POINTS_TENTHS = 99_999;
 export const MAX_PENALTY_COUNT = 9;
+export const MAX_EMAIL_RECIPIENTS = 20;
+export const MAX_SUBJECT_LENGTH = 200;

@@ -77,3 +77,8 @@ export type AdjustmentInput = Omit<Adjustment, 'id' | 'createdAt' | 'removedAt'>
 
 /** Identifies the latest attempt of a race, whether or not it has any records yet. */
 export type RaceRef = Pick<Race, 'classId' | 'number'>;
+
+/** Identifies one competitor's score in one race. */
+export interface ScoreRef extends RaceRef {
+  competitorId: string;
+}

@@ -8,6 +8,10 @@ export const settingsSchema = z.object({
   clubName: z.string(),
   appearance: z.enum(['system', 'light', 'dark']),
   registerView: z.enum(['list', 'grid']),
+  /** Null uses the address that the app was built with. */
+  resultsSiteUrl: z.string().nullable(),
+  emailRecipients: z.array(z.string()),
+  paperSize: z.enum(['a4', 'letter']),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -18,4 +22,7 @@ export const DEFAULT_SETTINGS: Settings = {
   clubName: '',
   appearance: 'system',
   registerView: 'list',
+  resultsSiteUrl: null,
+  emailRecipients: [],
+  paperSize: 'a4',
 };

@@ -35,3 +35,10 @@ export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) 
 export function createRange(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index + 1);
 }
+
+/** Splits `items` into the fewest chunks of at most `maxSize`, as equal in size as possible. */
+export function splitEvenly<Item>(items: readonly Item[], maxSize: number): Item[][] {
+  const chunkCount = Math.max(1, Math.ceil(items.length / maxSize));
+  const getBoundary = (chunkIndex: number): number => Math.ceil((chunkIndex * items.length) / chunkCount);
+  return Array.from({ length: chunkCount }, (_, index) => items.slice(getBoundary(index), getBoundary(index + 1)));
+}

@@ -16,6 +16,13 @@ export function formatList(items: readonly (string | number)[]): string {
   return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
 }
 
+/** Formats ascending [1, 3, 4, 5] as "1 and 3–5". */
+export function formatNumberRanges(numbers: readonly number[]): string {
+  const starts = numbers.filter((number, index) => numbers[index - 1] !== number - 1);
+  const ends = numbers.filter((number, index) => numbers[index + 1] !== number + 1);
+  return formatList(starts.map((start, index) => (start === ends[index] ? start : `${start}–${ends[index]}`)));
+}
+
 /** Joins the non-empty parts with a middle dot. */
 export function joinWithDots(parts: readonly (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

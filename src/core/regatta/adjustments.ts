@@ -1,7 +1,8 @@
-import type { Adjustment, AdjustmentInput, ChangeContext, Race } from '@/types';
+import type { Adjustment, AdjustmentInput, ChangeContext, Entry, Race } from '@/types';
 import { groupBy } from '@/utils/collections';
 
-import { SCORING_CODES } from '../scoring/scoringCodes';
+import { getDisplayCode, SCORING_CODES } from '../scoring/scoringCodes';
+import { getUnfinishedEntries } from './races';
 
 export function addAdjustments(race: Race, inputs: readonly AdjustmentInput[], context: ChangeContext): Race {
   const added = inputs.map((input) => ({ ...input, id: context.createId(), createdAt: context.now, removedAt: null }));
@@ -31,4 +32,18 @@ export function getEffectiveAdjustments(race: Race): Map<string, Adjustment[]> {
     effectiveByCompetitorId.set(competitorId, otherPenalty ? [otherPenalty, latest] : [latest]);
   });
   return effectiveByCompetitorId;
+}
+
+/** Returns, by competitor ID, the abbreviations of the adjustments that count. */
+export function getCodeLabels(race: Race): Map<string | null, string> {
+  const effective = [...getEffectiveAdjustments(race)];
+  return new Map(
+    effective.map(([competitorId, adjustments]) => [competitorId, adjustments.map(getDisplayCode).join(' ')]),
+  );
+}
+
+/** Returns the entries that have neither a finish nor an adjustment, and so score DNF when the race is closed. */
+export function getEntriesWithoutRecord(race: Race, entries: readonly Entry[]): Entry[] {
+  const adjustmentsByCompetitorId = getEffectiveAdjustments(race);
+  return getUnfinishedEntries(race, entries).filter(({ competitorId }) => !adjustmentsByCompetitorId.has(competitorId));
 }

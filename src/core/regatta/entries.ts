@@ -20,7 +20,7 @@ export function getEntriesInSailOrder(event: RegattaEvent, classId: string): Ent
   return sortBySailId(getEntries(event, classId), (entry) => entry.sailId);
 }
 
-export function indexEntriesByCompetitorId(entries: readonly Entry[]): Map<string, Entry> {
+export function indexEntriesByCompetitorId(entries: readonly Entry[]): Map<string | null, Entry> {
   return new Map(entries.map((entry) => [entry.competitorId, entry]));
 }
 

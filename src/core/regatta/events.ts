@@ -1,6 +1,8 @@
-import type { Regatta, RegattaEvent } from '@/types';
+import type { Race, Regatta, RegattaEvent } from '@/types';
+import { formatCount, joinWithDots } from '@/utils/text';
 
 import { cancelCountdown } from './countdown';
+import { isRaceScored } from './races';
 
 export type EventDetails = Pick<RegattaEvent, 'name' | 'timerEnabled' | 'uploadFileName'>;
 
@@ -34,4 +36,23 @@ export function stampChanges(previous: Regatta, next: Regatta, now: number): Reg
     event: next.event === previous.event ? next.event : { ...next.event, updatedAt: now },
     races: next.races.map((race) => (unchangedRaces.has(race) ? race : { ...race, updatedAt: now })),
   };
+}
+
+/** Returns the races that are in only one of the two regattas, so both versions of a changed race. */
+export function getChangedRaces(previous: Regatta, next: Regatta): Race[] {
+  const previousRaces = new Set(previous.races);
+  const nextRaces = new Set(next.races);
+  return [
+    ...previous.races.filter((race) => !nextRaces.has(race)),
+    ...next.races.filter((race) => !previousRaces.has(race)),
+  ];
+}
+
+/** Returns, for example, "3 classes · 96 competitors · 12 races". */
+export function summarizeRegatta({ event, races }: Regatta): string {
+  return joinWithDots([
+    formatCount(event.classes.length, 'class', 'classes'),
+    formatCount(event.competitors.length, 'competitor'),
+    formatCount(races.filter(isRaceScored).length, 'race'),
+  ]);
 }

@@ -1,15 +1,6 @@
 import type { Finish, Race } from '@/types';
 import { getById } from '@/utils/collections';
 
-/** Returns each finish's recorded place. Boats in a dead heat share one: 1, 2, 2, 4. */
-export function getRecordedPlaces(finishes: readonly Finish[]): number[] {
-  const places: number[] = [];
-  finishes.forEach((finish, index) => {
-    places.push(finish.isTiedWithPrevious && index > 0 ? places[index - 1] : index + 1);
-  });
-  return places;
-}
-
 export function hasFinished(race: Race, competitorId: string): boolean {
   return race.finishes.some((finish) => finish.competitorId === competitorId);
 }

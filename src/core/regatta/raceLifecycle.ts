@@ -1,14 +1,18 @@
 import type { AdjustmentInput, ChangeContext, Race, RaceRef, Regatta } from '@/types';
 
 import { SCORING_CODES } from '../scoring/scoringCodes';
-import { addAdjustments, getEffectiveAdjustments, removeAdjustments } from './adjustments';
+import { addAdjustments, getEffectiveAdjustments, getEntriesWithoutRecord, removeAdjustments } from './adjustments';
+import { getEntries } from './entries';
 import { getNextSequenceNumber } from './finishes';
-import { hasFinished } from './finishOrder';
-import { createRace, getAttempts, getRace, isRaceInProgress, putRace, updateRace } from './races';
+import { createRace, getAttempts, getRace, isRaceInProgress, isRaceRunning, putRace, updateRace } from './races';
 
 /** Starts the race at `startAt`, or corrects its start time. */
 export function setStartTime(race: Race, startAt: number): Race {
   return { ...race, startAt, countdown: null, state: race.state === 'finished' ? 'finished' : 'running' };
+}
+
+export function canStartRace(race: Race): boolean {
+  return race.state !== 'finished' && !race.isAbandoned && !isRaceInProgress(race);
 }
 
 export function canRecallStart(race: Race): boolean {
@@ -30,12 +34,12 @@ export function closeRace(
   context: ChangeContext,
 ): Regatta {
   return updateRace(regatta, raceRef, (race) => {
-    if (!isRaceInProgress(race) || race.finishes.length === 0) return race;
-    const adjustmentsByCompetitorId = getEffectiveAdjustments(race);
-    const dncInputs = dncCompetitorIds
-      .filter((competitorId) => !hasFinished(race, competitorId) && !adjustmentsByCompetitorId.has(competitorId))
-      .map((competitorId): AdjustmentInput => ({ competitorId, code: 'DNC', reason: SCORING_CODES.DNC.meaning }));
-    const entrantIds = regatta.event.competitors.filter(({ classId }) => classId === race.classId).map(({ id }) => id);
+    if (!isRaceRunning(race)) return race;
+    const entries = getEntries(regatta.event, race.classId);
+    const dncInputs = getEntriesWithoutRecord(race, entries)
+      .filter(({ competitorId }) => dncCompetitorIds.includes(competitorId))
+      .map(({ competitorId }): AdjustmentInput => ({ competitorId, code: 'DNC', reason: SCORING_CODES.DNC.meaning }));
+    const entrantIds = entries.filter((entry) => !entry.hasMoved).map((entry) => entry.competitorId);
     const closure = { sequenceNumber: getNextSequenceNumber(regatta.races), entrantIds };
     return { ...addAdjustments(race, dncInputs, context), state: 'finished', countdown: null, closure };
   });
@@ -60,7 +64,7 @@ export function resailRace(regatta: Regatta, raceRef: RaceRef, context: ChangeCo
 export function findReinstatableAttempt(races: readonly Race[], raceRef: RaceRef): Race | undefined {
   const latest = getRace(races, raceRef);
   if (latest.isAbandoned) return latest;
-  return isRaceInProgress(latest) || latest.state === 'finished' ? undefined : getAttempts(races, raceRef).at(-2);
+  return canStartRace(latest) ? getAttempts(races, raceRef).at(-2) : undefined;
 }
 
 /** Scores an abandoned attempt again, and drops its resail if that has not begun. */

@@ -4,6 +4,7 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { set } from 'date-fns/set';
 
 import type { Race } from '@/types';
+import { formatDuration, formatTimeOfDay } from '@/utils/time';
 
 export interface RaceTimes {
   startAt: number | null;
@@ -16,6 +17,16 @@ export function getRaceTimes({ startAt, finishes }: Race): RaceTimes {
   const firstFinishAt = finishTimes.length > 0 ? Math.min(...finishTimes) : null;
   const hasDuration = startAt !== null && firstFinishAt !== null && firstFinishAt >= startAt;
   return { startAt, firstFinishAt, durationSec: hasDuration ? differenceInSeconds(firstFinishAt, startAt) : null };
+}
+
+/** Returns each of a race's times as text, or null when it has none. */
+export function formatRaceTimes(race: Race): Record<'start' | 'firstFinish' | 'duration', string | null> {
+  const { startAt, firstFinishAt, durationSec } = getRaceTimes(race);
+  return {
+    start: startAt === null ? null : formatTimeOfDay(startAt),
+    firstFinish: firstFinishAt === null ? null : formatTimeOfDay(firstFinishAt),
+    duration: durationSec === null ? null : formatDuration(durationSec),
+  };
 }
 
 /**

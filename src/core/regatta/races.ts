@@ -1,5 +1,5 @@
 import type { BoatClass, Entry, Race, RaceRef, Regatta } from '@/types';
-import { createRange, upsertById } from '@/utils/collections';
+import { createRange, groupBy, upsertById } from '@/utils/collections';
 
 export function createRace({ classId, number }: RaceRef, attempt = 1): Race {
   return {
@@ -35,6 +35,19 @@ export function getRace(races: readonly Race[], raceRef: RaceRef): Race {
   return getAttempts(races, raceRef).at(-1) ?? createRace(raceRef);
 }
 
+/** Returns every attempt of each race up to the class's maxRaces, with an empty race for each unused number. */
+export function getPlannedRaces(races: readonly Race[], boatClass: BoatClass): Race[] {
+  const attemptsByNumber = groupBy(getClassRaces(races, boatClass.id), (race) => race.number);
+  return createRange(boatClass.maxRaces).flatMap(
+    (number) => attemptsByNumber.get(number) ?? createRace({ classId: boatClass.id, number }),
+  );
+}
+
+/** Returns the latest attempt of each race up to the class's maxRaces. */
+export function getLatestAttempts(races: readonly Race[], boatClass: BoatClass): Race[] {
+  return getPlannedRaces(races, boatClass).filter((race, index, planned) => planned[index + 1]?.number !== race.number);
+}
+
 /** Adds or replaces `race`. A race without any record is removed instead. */
 export function putRace(regatta: Regatta, race: Race): Regatta {
   const hasRecords = isRaceUsed(race) || race.adjustments.length > 0 || race.attempt > 1;
@@ -64,6 +77,11 @@ export function isRaceInProgress(race: Race): boolean {
   return race.startAt !== null || race.countdown !== null || race.finishes.length > 0;
 }
 
+/** True for an open race that has a finish. Results scores it; a shared scoreboard does not. */
+export function isRaceRunning(race: Race): boolean {
+  return isRaceScored(race) && race.state !== 'finished';
+}
+
 export function isRaceOpen(race: Race): boolean {
   if (race.state === 'finished' || race.isAbandoned) return false;
   return isRaceInProgress(race) || race.adjustments.some((adjustment) => adjustment.removedAt === null);
@@ -78,21 +96,15 @@ export function getHighestUsedRaceNumber(races: readonly Race[], classId: string
   return getClassRaces(races, classId).findLast(isRaceUsed)?.number ?? 0;
 }
 
-export function findLowestUnusedRaceNumber(races: readonly Race[], boatClass: BoatClass): number | undefined {
-  const latestAttemptsByNumber = new Map(getClassRaces(races, boatClass.id).map((race) => [race.number, race]));
-  return createRange(boatClass.maxRaces).find((number) => {
-    const race = latestAttemptsByNumber.get(number);
-    return !race || !isRaceUsed(race);
-  });
+/** Returns the class's open race, else the race with its lowest unused number, if it has one left. */
+export function findNextRace(races: readonly Race[], boatClass: BoatClass): Race | undefined {
+  const attempts = getLatestAttempts(races, boatClass);
+  return attempts.findLast(isRaceInProgress) ?? attempts.find(isRaceOpen) ?? attempts.find((race) => !isRaceUsed(race));
 }
 
-/** Returns the race that Register opens: the class's open race, else its lowest unused number, else its last. */
+/** Returns the race that Register opens: the class's next race, else its last. */
 export function getDefaultRace(races: readonly Race[], boatClass: BoatClass): Race {
-  const classRaces = getClassRaces(races, boatClass.id);
-  const openRace = classRaces.findLast(isRaceInProgress) ?? classRaces.find(isRaceOpen);
-  if (openRace) return openRace;
-  const number = findLowestUnusedRaceNumber(races, boatClass) ?? boatClass.maxRaces;
-  return getRace(races, { classId: boatClass.id, number });
+  return findNextRace(races, boatClass) ?? getRace(races, { classId: boatClass.id, number: boatClass.maxRaces });
 }
 
 /** Returns the entries that took part in `race`, or still can, and have no finish in it. */
@@ -102,11 +114,4 @@ export function getUnfinishedEntries(race: Race, entries: readonly Entry[]): Ent
     ({ competitorId, hasMoved }) =>
       !finisherIds.has(competitorId) && (!hasMoved || race.closure?.entrantIds.includes(competitorId)),
   );
-}
-
-/** Returns the state of `race` in the officer's words. A race without a finish counts as not started. */
-export function describeRaceState(race: Race): string {
-  if (race.isAbandoned) return 'Abandoned';
-  if (race.state === 'finished') return 'Finished';
-  return race.finishes.length > 0 ? 'Running' : 'Not started';
 }

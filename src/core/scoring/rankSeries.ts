@@ -59,3 +59,8 @@ export function rankDivision({ rows, boatClass, raceResults }: Standings, divisi
   const divisionRows = rows.filter((row) => row.entry.divisionId === divisionId);
   return rankSeries(divisionRows, boatClass, raceResults);
 }
+
+/** Returns each tie note once. The first two rows of a tie share one. */
+export function listTieNotes(rows: readonly ScoreRow[]): TieNote[] {
+  return [...new Set(rows.flatMap((row) => row.tieNote ?? []))];
+}

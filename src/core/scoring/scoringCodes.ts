@@ -1,5 +1,7 @@
 import type { Adjustment, ScoringCode } from '@/types';
 
+import { formatPointsWithUnit } from './points';
+
 interface ScoringCodeDefinition {
   /**
    * nonFinisher: the DNF score, and the boats behind move up (RRS A5.2, A6.1).
@@ -40,4 +42,14 @@ export function getDisplayCode({ code, nonExcludable }: Pick<Adjustment, 'code' 
 export function getCodeMeaning(displayCode: string): string {
   if (displayCode === NON_EXCLUDABLE_CODE) return 'Disqualified, cannot be discarded';
   return SCORING_CODES[displayCode as ScoringCode].meaning;
+}
+
+/** Returns an adjustment's code with its options, such as "SCP 2 × 20%" or "RDG, 4.5 points". */
+export function describeAdjustment(adjustment: Adjustment): string {
+  const { code, pointsTenths, redressMethod, penaltyCount = 1, penaltyPercent = DEFAULT_PENALTY_PERCENT } = adjustment;
+  if (redressMethod) return `${code}, average of ${redressMethod === 'allRaces' ? 'all' : 'earlier'} races`;
+  if (pointsTenths !== undefined) return `${code}, ${formatPointsWithUnit(pointsTenths)}`;
+  if (SCORING_CODES[code].kind === 'penalty')
+    return `${code} ${penaltyCount > 1 ? `${penaltyCount} × ` : ''}${penaltyPercent}%`;
+  return getDisplayCode(adjustment);
 }
