@@ -1,0 +1,97 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { ActionButton } from '@/components/ActionButton';
+import { BottomActionBar } from '@/components/BottomActionBar';
+import { MessagePanel } from '@/components/MessagePanel';
+import { getDefaultRace, getRace, isRaceClosed } from '@/core/regatta/races';
+import { useAppState } from '@/hooks/useAppState';
+import { useRuntime } from '@/hooks/useRuntime';
+import { undoLastAction } from '@/store/undoHistory';
+import type { BoatClass, Regatta } from '@/types';
+import type { EventNavigation } from '@/types/navigation';
+
+import { BoatArea } from './boats/BoatArea';
+import { KeypadView } from './keypad/KeypadView';
+import { RaceHeader } from './header/RaceHeader';
+import type { RegisterSheet } from './registerSheet';
+import { RegisterSheets } from './sheets/RegisterSheets';
+import { useRegisterRace } from './useRegisterRace';
+
+interface RegisterTabProps {
+  regatta: Regatta;
+  boatClass: BoatClass;
+  /** Null shows the class's default race. */
+  raceNumber: number | null;
+  navigation: EventNavigation;
+}
+
+export function RegisterTab({ regatta, boatClass, raceNumber, navigation }: RegisterTabProps): ReactElement {
+  const runtime = useRuntime();
+  const { event, races } = regatta;
+  const race =
+    raceNumber === null
+      ? getDefaultRace(races, boatClass)
+      : getRace(races, { classId: boatClass.id, number: raceNumber });
+  const register = useRegisterRace(regatta, race);
+  const canUndo = useAppState((state) => Boolean(state.undoStepsByEventId[event.id]?.length));
+  const view = useAppState((state) => state.settings.registerView);
+  const [sheet, setSheet] = useState<RegisterSheet | null>(null);
+  const [isKeypadOpen, setIsKeypadOpen] = useState(false);
+
+  usePreventRemove(isKeypadOpen, () => setIsKeypadOpen(false));
+  // The default race changes when it is closed or abandoned. Selecting it keeps it on screen.
+  useEffect(() => {
+    if (raceNumber === null) navigation.setParams({ classId: race.classId, raceNumber: race.number });
+  }, [navigation, raceNumber, race.classId, race.number]);
+
+  function undoAction(): void {
+    const raceRef = undoLastAction(runtime, event.id);
+    if (raceRef?.classId === boatClass.id) navigation.setParams({ raceNumber: raceRef.number });
+  }
+
+  if (isKeypadOpen) {
+    return (
+      <KeypadView
+        regatta={regatta}
+        selectedRace={race}
+        onUndo={canUndo ? undoAction : undefined}
+        onClose={() => setIsKeypadOpen(false)}
+      />
+    );
+  }
+  const hasBoats = register.entries.length > 0 || race.finishes.length > 0;
+  return (
+    <>
+      <RaceHeader
+        register={register}
+        isCompact={view === 'grid'}
+        onSelectRace={(classId, number) => navigation.setParams({ classId, raceNumber: number })}
+        onChangeSheet={setSheet}
+      />
+      {hasBoats ? (
+        <BoatArea key={`${race.id}/${isRaceClosed(race)}`} register={register} view={view} onChangeSheet={setSheet} />
+      ) : (
+        <MessagePanel
+          icon="account-multiple-outline"
+          title="No competitors yet"
+          message={`Add or import the competitors of ${boatClass.name} to record their finishes.`}
+        >
+          <ActionButton label="Go to Setup" onPress={() => navigation.setParams({ tab: 'setup' })} />
+        </MessagePanel>
+      )}
+      <BottomActionBar
+        backgroundColor={hasBoats && view === 'list' ? 'surface' : 'background'}
+        left={{ label: 'Undo', icon: 'undo', disabled: !canUndo, onPress: undoAction }}
+        main={{ label: 'Keypad', icon: 'dialpad', onPress: () => setIsKeypadOpen(true) }}
+        right={{
+          label: 'Close race',
+          icon: 'check-circle-outline',
+          disabled: race.state === 'finished' || race.isAbandoned,
+          onPress: () => setSheet({ kind: 'closeRace' }),
+        }}
+      />
+      {sheet && <RegisterSheets register={register} sheet={sheet} onChangeSheet={setSheet} />}
+    </>
+  );
+}

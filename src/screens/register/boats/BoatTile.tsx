@@ -1,0 +1,81 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { layout } from '@/components/layoutStyles';
+import { Touchable } from '@/components/Touchable';
+import { type ColorName, createThemedStyles, usePalette } from '@/theme';
+import { formatOrdinal } from '@/utils/text';
+
+import { type GridTile, MAX_SINGLE_LINE_LENGTH } from './gridLayout';
+
+interface BoatTileProps {
+  tile: GridTile;
+  place: number | undefined;
+  code: string | undefined;
+  /** Has no effect on a boat that has finished, so a double tap is harmless. */
+  onFinish: (competitorId: string) => void;
+  onOpenOptions: (competitorId: string) => void;
+}
+
+function getTileColors(isFinished: boolean, hasCode: boolean): { background: ColorName; text: ColorName } {
+  if (hasCode)
+    return isFinished ? { background: 'error', text: 'onError' } : { background: 'errorContainer', text: 'error' };
+  return isFinished ? { background: 'success', text: 'onSuccess' } : { background: 'surface', text: 'text' };
+}
+
+export const BoatTile = memo(function BoatTile({
+  tile,
+  place,
+  code,
+  onFinish,
+  onOpenOptions,
+}: BoatTileProps): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const { entry, label, letters } = tile;
+  const colors = getTileColors(place !== undefined, code !== undefined);
+  const smallText = [letters, place ? label : code].filter(Boolean).join(' ');
+  const largeText = place ? [place, code].filter(Boolean).join(' ') : label;
+  const needsSmallerText = place ? code !== undefined : label.length > MAX_SINGLE_LINE_LENGTH;
+
+  return (
+    <Touchable
+      aria-label={[entry.sailId, entry.name, place && formatOrdinal(place), code].filter(Boolean).join(', ')}
+      accessibilityActions={[{ name: 'options', label: 'Codes and corrections' }]}
+      onAccessibilityAction={() => onOpenOptions(entry.competitorId)}
+      onPress={() => onFinish(entry.competitorId)}
+      onLongPress={() => onOpenOptions(entry.competitorId)}
+      style={styles.touchTarget}
+    >
+      <View style={[styles.tile, { backgroundColor: palette[colors.background] }]}>
+        {smallText !== '' && (
+          <AppText variant={letters ? 'code' : 'columnTitle'} color={colors.text} dense maxFontSizeMultiplier={1}>
+            {smallText}
+          </AppText>
+        )}
+        <AppText
+          variant={needsSmallerText ? 'columnTitle' : 'tile'}
+          color={colors.text}
+          dense
+          numberOfLines={needsSmallerText && smallText === '' ? 2 : 1}
+          style={layout.centeredText}
+        >
+          {largeText}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles((palette) => ({
+  touchTarget: { padding: 2 },
+  tile: {
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 10,
+    borderWidth: 1,
+    borderColor: palette.divider,
+  },
+}));

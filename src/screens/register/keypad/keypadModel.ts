@@ -1,0 +1,52 @@
+import { getCodeLabels } from '@/core/regatta/adjustments';
+import { type ListedFinisher, listFinishers } from '@/core/regatta/finisherList';
+import { searchBySailNumber } from '@/core/regatta/search';
+import type { BoatClass, Entry, Race } from '@/types';
+
+/** A class, with the race that the keypad records its finishes in. */
+export interface KeypadClass {
+  boatClass: BoatClass;
+  entries: Entry[];
+  race: Race;
+}
+
+export interface KeypadMatch {
+  keypadClass: KeypadClass;
+  entry: Entry;
+  /** Undefined while she has not finished. */
+  place: number | undefined;
+  code: string | undefined;
+}
+
+export function findKeypadMatches(keypadClasses: readonly KeypadClass[], digits: string): KeypadMatch[] {
+  if (digits === '') return [];
+  const boats = keypadClasses.flatMap((keypadClass) => {
+    const { race, entries } = keypadClass;
+    const places = new Map(listFinishers(race, entries).map(({ finish, place }) => [finish.competitorId, place]));
+    const codes = getCodeLabels(race);
+    return entries
+      .filter((entry) => !entry.hasMoved)
+      .map((entry) => ({
+        keypadClass,
+        entry,
+        place: places.get(entry.competitorId),
+        code: codes.get(entry.competitorId),
+      }));
+  });
+  const racingBoatsFirst = [...boats.filter(({ place }) => !place), ...boats.filter(({ place }) => place)];
+  return searchBySailNumber(racingBoatsFirst, digits, ({ entry }) => entry.sailId);
+}
+
+/** Returns the boat that crossed the line last, over all of `keypadClasses`. */
+export function findLatestFinisher(
+  keypadClasses: readonly KeypadClass[],
+): { finisher: ListedFinisher; className: string } | undefined {
+  return keypadClasses
+    .flatMap(({ boatClass, race, entries }) =>
+      listFinishers(race, entries)
+        .slice(-1)
+        .map((finisher) => ({ finisher, className: boatClass.name })),
+    )
+    .sort((first, second) => (first.finisher.finish.sequenceNumber ?? 0) - (second.finisher.finish.sequenceNumber ?? 0))
+    .at(-1);
+}
