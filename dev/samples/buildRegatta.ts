@@ -46,9 +46,13 @@ export interface RegattaDescription {
   classes: ClassDescription[];
 }
 
-export const DEFAULT_EVENT_ID = '00000000-0000-4000-8000-000000000001';
 const DEFAULT_TIME = Date.UTC(2026, 4, 2, 9);
 const FINISH_INTERVAL_MS = 13_000;
+
+/** Returns a fixed UUID for each `eventNumber`. buildRegatta uses the first by default. */
+export function getEventId(eventNumber = 1): string {
+  return `00000000-0000-4000-8000-${String(eventNumber).padStart(12, '0')}`;
+}
 
 /** Returns the ID that buildRegatta gives the class at `classIndex`. */
 export function getClassId(classIndex = 0): string {
@@ -132,7 +136,7 @@ function addClass(
 
 /** Builds a regatta from a compact description, for tests, benchmarks and sample events. */
 export function buildRegatta(description: RegattaDescription): Regatta {
-  const { id = DEFAULT_EVENT_ID, name = 'Spring Cup', timerEnabled = true, updatedAt = DEFAULT_TIME } = description;
+  const { id = getEventId(), name = 'Spring Cup', timerEnabled = true, updatedAt = DEFAULT_TIME } = description;
   let idCount = 0;
   const context = { now: updatedAt, createId: () => `record${(idCount += 1)}` };
   const emptyRegatta = createRegatta(id, { name, timerEnabled, uploadFileName: 'results.html' }, updatedAt);
