@@ -6,10 +6,10 @@ import (
 	"testing"
 	"time"
 
-	"fleetline/server/internal/openapi"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"fleetline/server/internal/openapi"
 )
 
 // sendDuringSMTPOutage returns after the first attempt has failed. The outage continues.

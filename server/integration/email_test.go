@@ -6,10 +6,10 @@ import (
 	"sync"
 	"testing"
 
-	"fleetline/server/internal/openapi"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"fleetline/server/internal/openapi"
 )
 
 func TestEachDistinctRecipientGetsOneMessage(t *testing.T) {

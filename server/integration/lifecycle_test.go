@@ -9,10 +9,10 @@ import (
 	"syscall"
 	"testing"
 
-	"fleetline/server/internal/database"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"fleetline/server/internal/database"
 )
 
 func TestAcknowledgedUploadSurvivesAKilledProcess(t *testing.T) {

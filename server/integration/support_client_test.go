@@ -14,12 +14,12 @@ import (
 	"testing"
 	"time"
 
-	"fleetline/server/internal/openapi"
-
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"fleetline/server/internal/openapi"
 )
 
 type response struct {

@@ -11,16 +11,20 @@ import (
 	"sync"
 	"testing"
 
-	"fleetline/server/internal/application"
-	"fleetline/server/internal/config"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/semaphore"
+
+	"fleetline/server/internal/application"
+	"fleetline/server/internal/config"
 )
 
 const publicBaseURL = "https://results.club.example"
 
 var listenAddressPattern = regexp.MustCompile(`server started" address=(\S+)\n`)
+
+// On a machine with many cores, more parallel deployments could exceed PostgreSQL's default of 100 connections.
+var deploymentSemaphore = semaphore.NewWeighted(4)
 
 // deployment is the state that server instances share.
 type deployment struct {
@@ -45,6 +49,8 @@ func newDeployment(t testing.TB) *deployment {
 	if test, isTest := t.(*testing.T); isTest {
 		test.Parallel()
 	}
+	require.NoError(t, deploymentSemaphore.Acquire(t.Context(), 1))
+	t.Cleanup(func() { deploymentSemaphore.Release(1) })
 	databaseName, databaseURL := createDatabase(t)
 	redis, mailbox := startRedis(t), startMailbox(t)
 	return &deployment{t: t, databaseName: databaseName, redis: redis, mailbox: mailbox, environment: map[string]string{

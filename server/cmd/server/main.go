@@ -10,11 +10,11 @@ import (
 	"os/signal"
 	"syscall"
 
-	"fleetline/server/internal/application"
-	"fleetline/server/internal/config"
-
 	"github.com/caarlos0/env/v11"
 	"github.com/redis/go-redis/v9/logging"
+
+	"fleetline/server/internal/application"
+	"fleetline/server/internal/config"
 )
 
 func main() {

@@ -9,6 +9,10 @@ import (
 	"net/http"
 	"time"
 
+	"github.com/labstack/echo/v5"
+	"github.com/redis/go-redis/v9"
+	"golang.org/x/sync/errgroup"
+
 	"fleetline/server/internal/config"
 	"fleetline/server/internal/database"
 	"fleetline/server/internal/display"
@@ -17,10 +21,6 @@ import (
 	"fleetline/server/internal/httpapi"
 	"fleetline/server/internal/publication"
 	"fleetline/server/internal/site"
-
-	"github.com/labstack/echo/v5"
-	"github.com/redis/go-redis/v9"
-	"golang.org/x/sync/errgroup"
 )
 
 // Run serves on listener until ctx ends, and then finishes the requests and email sends in progress.

@@ -10,11 +10,11 @@ import (
 	"strconv"
 	"strings"
 
-	"fleetline/server/internal/email"
-
 	"github.com/caarlos0/env/v11"
 	"github.com/jackc/pgx/v5"
 	"github.com/redis/go-redis/v9"
+
+	"fleetline/server/internal/email"
 )
 
 // Config is the validated configuration. The three email fields are all set or all zero.

@@ -3,10 +3,10 @@ package config_test
 import (
 	"testing"
 
-	"fleetline/server/internal/config"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"fleetline/server/internal/config"
 )
 
 func loadWithVariable(name, value string) (config.Config, error) {

@@ -9,13 +9,13 @@ import (
 	"log/slog"
 	"time"
 
-	"fleetline/server/migrations"
-
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	gormlogger "gorm.io/gorm/logger"
+
+	"fleetline/server/migrations"
 )
 
 // A burst of requests waits for the pool instead of exceeding PostgreSQL's max_connections.

@@ -10,10 +10,10 @@ import (
 	"io/fs"
 	"time"
 
-	"fleetline/server/internal/publication"
-
 	"github.com/gorilla/websocket"
 	"github.com/maypok86/otter/v2"
+
+	"fleetline/server/internal/publication"
 )
 
 const snapshotCacheBytes = 32 << 20

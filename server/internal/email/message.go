@@ -7,9 +7,9 @@ import (
 	netmail "net/mail"
 	"strings"
 
-	"fleetline/server/internal/scoreboard"
-
 	"github.com/wneessen/go-mail"
+
+	"fleetline/server/internal/scoreboard"
 )
 
 //go:embed message.gohtml

@@ -9,12 +9,12 @@ import (
 	"strings"
 	"time"
 
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
 	"fleetline/server/internal/event"
 	"fleetline/server/internal/ratelimit"
 	"fleetline/server/internal/scoreboard"
-
-	"github.com/google/uuid"
-	"gorm.io/gorm"
 )
 
 const (

@@ -8,11 +8,11 @@ import (
 	"net/mail"
 	"time"
 
-	"fleetline/server/internal/publication"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
+
+	"fleetline/server/internal/publication"
 )
 
 // Worker delivers stored emails.

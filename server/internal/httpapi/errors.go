@@ -5,6 +5,8 @@ import (
 	"net/http"
 	"strconv"
 
+	"github.com/labstack/echo/v5"
+
 	"fleetline/server/internal/email"
 	"fleetline/server/internal/event"
 	"fleetline/server/internal/openapi"
@@ -12,8 +14,6 @@ import (
 	"fleetline/server/internal/ratelimit"
 	"fleetline/server/internal/scoreboard"
 	"fleetline/server/internal/site"
-
-	"github.com/labstack/echo/v5"
 )
 
 var sentinelErrors = []struct {

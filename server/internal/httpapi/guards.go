@@ -10,9 +10,6 @@ import (
 	"strings"
 	"time"
 
-	"fleetline/server/internal/event"
-	"fleetline/server/internal/ratelimit"
-
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/google/uuid"
@@ -20,6 +17,9 @@ import (
 	"github.com/labstack/echo/v5/middleware"
 	validator "github.com/oapi-codegen/echo-v5-middleware"
 	"golang.org/x/sync/semaphore"
+
+	"fleetline/server/internal/event"
+	"fleetline/server/internal/ratelimit"
 )
 
 const (

@@ -8,14 +8,14 @@ import (
 	"net/http"
 	"time"
 
+	"github.com/labstack/echo/v5"
+	"github.com/oapi-codegen/runtime"
+	"github.com/redis/go-redis/v9"
+
 	"fleetline/server/internal/display"
 	"fleetline/server/internal/email"
 	"fleetline/server/internal/openapi"
 	"fleetline/server/internal/publication"
-
-	"github.com/labstack/echo/v5"
-	"github.com/oapi-codegen/runtime"
-	"github.com/redis/go-redis/v9"
 )
 
 const healthCheckTimeout = 2 * time.Second

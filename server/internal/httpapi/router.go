@@ -10,12 +10,12 @@ import (
 	"net/http"
 	"strings"
 
+	"github.com/labstack/echo/v5"
+	"github.com/labstack/echo/v5/middleware"
+
 	"fleetline/server/internal/event"
 	"fleetline/server/internal/openapi"
 	"fleetline/server/internal/site"
-
-	"github.com/labstack/echo/v5"
-	"github.com/labstack/echo/v5/middleware"
 )
 
 const preflightMaxAgeSeconds = 7200

@@ -9,12 +9,12 @@ import (
 	"log/slog"
 	"time"
 
-	"fleetline/server/internal/event"
-	"fleetline/server/internal/scoreboard"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
+
+	"fleetline/server/internal/event"
+	"fleetline/server/internal/scoreboard"
 )
 
 // Upload is one request to publish a scoreboard.

@@ -4,10 +4,10 @@ import (
 	"testing"
 	"time"
 
-	"fleetline/server/internal/ratelimit"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"fleetline/server/internal/ratelimit"
 )
 
 func TestRefusedTakeConsumesNoTokens(t *testing.T) {

@@ -5,11 +5,11 @@ import (
 	"strings"
 	"testing"
 
-	"fleetline/server/internal/openapi"
-	"fleetline/server/internal/scoreboard"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"fleetline/server/internal/openapi"
+	"fleetline/server/internal/scoreboard"
 )
 
 func parseScoreboard(t *testing.T, source string) *scoreboard.Scoreboard {

@@ -4,9 +4,9 @@ import (
 	"errors"
 	"net/http"
 
-	"fleetline/server/internal/publication"
-
 	"github.com/labstack/echo/v5"
+
+	"fleetline/server/internal/publication"
 )
 
 type entryPageData struct {

@@ -8,12 +8,12 @@ import (
 	"net/http"
 	"strconv"
 
+	"github.com/labstack/echo/v5"
+	"github.com/maypok86/otter/v2"
+
 	"fleetline/server/internal/display"
 	"fleetline/server/internal/publication"
 	"fleetline/server/internal/ratelimit"
-
-	"github.com/labstack/echo/v5"
-	"github.com/maypok86/otter/v2"
 )
 
 // viewKey identifies one rendering of one snapshot.

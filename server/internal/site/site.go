@@ -10,11 +10,11 @@ import (
 	"strings"
 	"time"
 
-	"fleetline/server/internal/display"
-	"fleetline/server/internal/ratelimit"
-
 	"github.com/labstack/echo/v5"
 	"github.com/maypok86/otter/v2"
+
+	"fleetline/server/internal/display"
+	"fleetline/server/internal/ratelimit"
 )
 
 const viewCacheBytes = 32 << 20

@@ -93,7 +93,7 @@ td .code {
 
 .competitor {
   left: var(--rank-width);
-  min-width: 17rem;
+  min-width: 19rem;
   padding-left: 4px;
   font-weight: 500;
   white-space: normal;
@@ -110,7 +110,7 @@ td .code {
 }
 
 .competitor .sail-id {
-  width: 6.5rem;
+  width: 7.25rem;
   padding-right: 8px;
   font-weight: 700;
 }
@@ -156,6 +156,10 @@ td .code {
   .total,
   .net {
     padding: 4px;
+  }
+
+  .series .net {
+    padding: 4px 8px;
   }
 
   .races {
