@@ -26,8 +26,19 @@ module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '**/*.generated.ts', 'dev/.data/', 'playwright-report/', 'test-results/']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
-    rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],

@@ -33,7 +33,7 @@ export function createWeekendRegatta(now: number): Regatta {
     boatCount: 60,
     raceCount: 4,
     seed: 5,
-    deductions: 2,
+    deductions: 1,
     firstSailNumber: 5790,
     divisionNames: ['Senior', 'Junior'],
     firstStartAt,

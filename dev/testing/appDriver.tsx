@@ -6,14 +6,19 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { App } from '@/App';
 import type { Regatta } from '@/types';
 
-import { buildRegatta, type ClassDescription } from '../samples/buildRegatta';
 import { createFakeServices, type FakeServices } from './fakeServices';
+import { buildRegatta, type ClassDescription } from '../samples/buildRegatta';
 
 type Tab = 'Setup' | 'Register' | 'Results';
 
 /** Advances the clock, and lets the promises and renders that it causes finish. */
 export async function advanceTime(milliseconds: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+export async function setOnline(device: FakeServices['device'], isOnline: boolean): Promise<void> {
+  await act(async () => device.setOnline(isOnline));
+  await advanceTime(0);
 }
 
 export async function launchApp(services: FakeServices): Promise<void> {

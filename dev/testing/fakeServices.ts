@@ -4,10 +4,10 @@ import type { AppServices, HtmlViewProps } from '@/services/appServices';
 import type { Regatta } from '@/types';
 
 import { FakeApi } from '../fakeApi';
-import { storeRegattas } from '../samples/storeRegattas';
 import { FakeDevice } from './FakeDevice';
 import { FakeDocuments, MemoryFileStore } from './fakeFiles';
 import { MemoryStorage } from './MemoryStorage';
+import { storeRegattas } from '../samples/storeRegattas';
 
 export interface FakeServices extends AppServices {
   storage: MemoryStorage;

@@ -1,7 +1,7 @@
+import { describeEachPhone } from './capture';
 import { createExtremeEvent } from '../../dev/samples/extremeEvent';
 import { createWeekendRegatta } from '../../dev/samples/sampleEvents';
 import { test } from '../support/appPreview';
-import { describeEachPhone } from './capture';
 
 const getFirstBoatName = async (page) =>
   page
@@ -22,7 +22,7 @@ describeEachPhone((capture) => {
     await capture(page, 'register-insert');
     await officer.tapControls(/^Take 2nd/, 'Keypad');
     await capture(page, 'register-keypad-empty');
-    await officer.tapControls('1', '7');
+    await officer.tapControls('4', '0');
     await capture(page, 'register-keypad');
     await officer.tapControls('Not on the list', 'Close the keypad', 'Close race');
     await capture(page, 'register-close');

@@ -1,8 +1,8 @@
 import { serializeEventFile } from '@/core/eventFile/eventFile';
 
+import { describeEachPhone } from './capture';
 import { createSampleEvents } from '../../dev/samples/sampleEvents';
 import { test } from '../support/appPreview';
-import { describeEachPhone } from './capture';
 
 const ENTRY_LIST = [
   'SailNo;HelmName;Fleet',

@@ -2,10 +2,10 @@ import path from 'node:path';
 
 import { renderScoreboardHtml } from '@/core/reports/renderScoreboardHtml';
 
+import { describeEachPhone, OUTPUT_DIRECTORY } from './capture';
 import { createExtremeEvent } from '../../dev/samples/extremeEvent';
 import { createWeekendRegatta } from '../../dev/samples/sampleEvents';
 import { test } from '../support/appPreview';
-import { describeEachPhone, OUTPUT_DIRECTORY } from './capture';
 
 const CLUB_NAME = 'Estuary Sailing Club';
 

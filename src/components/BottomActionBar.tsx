@@ -8,6 +8,7 @@ import { type ColorName, createThemedStyles, usePalette } from '@/theme';
 import type { Action } from './ActionButton';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
+import { layout } from './layoutStyles';
 import { Touchable } from './Touchable';
 
 type BarAction = Action & { icon: IconName };
@@ -34,7 +35,12 @@ export function BottomActionBar({
   const insets = useSafeAreaInsets();
 
   const renderAction = ({ label, icon, onPress, disabled }: BarAction, isMain = false): ReactElement => (
-    <Touchable aria-label={label} onPress={() => onPress()} disabled={disabled} style={styles.action}>
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={[styles.action, disabled && layout.disabled]}
+    >
       <View style={isMain && styles.mainButton}>
         <AppIcon name={icon} color={isMain ? 'onAccent' : 'onBrand'} size={isMain ? 30 : 24} />
       </View>

@@ -30,16 +30,18 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  // The description keeps its contrast, because it says why the row is disabled.
+  const disabledStyle = touchableProps.disabled && layout.disabled;
   const content = (
     <>
       {leading}
       {icon && (
-        <View style={[styles.iconTile, destructive && styles.destructiveIconTile]}>
+        <View style={[styles.iconTile, destructive && styles.destructiveIconTile, disabledStyle]}>
           <AppIcon name={icon} color={destructive ? 'error' : 'primary'} />
         </View>
       )}
       <View style={layout.fill}>
-        <AppText variant="bodyStrong" color={destructive ? 'error' : 'text'}>
+        <AppText variant="bodyStrong" color={destructive ? 'error' : 'text'} style={disabledStyle}>
           {title}
         </AppText>
         {description ? (
@@ -48,7 +50,7 @@ export function ListRow({
           </AppText>
         ) : null}
       </View>
-      {trailing}
+      {trailing && <View style={disabledStyle}>{trailing}</View>}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

@@ -7,6 +7,7 @@ import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { BrandMark } from './BrandMark';
 import { layout } from './layoutStyles';
+import { useIsShortScreen } from './useIsShortScreen';
 
 interface MessagePanelProps {
   /** Without an icon the panel shows the brand mark. */
@@ -20,13 +21,15 @@ interface MessagePanelProps {
 /** Fills a screen that has nothing to list, and says what to do next. */
 export function MessagePanel({ icon, title, message, children }: MessagePanelProps): ReactElement {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   return (
     <ScrollView style={layout.fill} contentContainerStyle={styles.panel} keyboardShouldPersistTaps="handled">
-      {icon ? (
+      {icon && !isShortScreen && (
         <View style={styles.iconCircle}>
           <AppIcon name={icon} color="primary" size={44} />
         </View>
-      ) : (
+      )}
+      {!icon && (
         <View style={styles.brandHalo}>
           <View style={styles.brandCircle}>
             <BrandMark size={96} />

@@ -55,7 +55,7 @@ export function Sheet({ title, subtitle, onDismiss, footer, containsList, childr
                 <IconAction icon="close" label="Close" color="text" onPress={onDismiss} />
               </View>
               {containsList ? (
-                <View style={[layout.fill, layout.stack]}>{children}</View>
+                <View style={styles.listContent}>{children}</View>
               ) : (
                 <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
                   {children}
@@ -80,8 +80,9 @@ const useStyles = createThemedStyles((palette) => ({
     borderTopRightRadius: 24,
     backgroundColor: palette.surface,
   },
-  header: { flexDirection: 'row', paddingTop: 12, paddingLeft: SCREEN_MARGIN, paddingRight: 4 },
+  header: { flexDirection: 'row', paddingTop: 12, paddingBottom: 4, paddingLeft: SCREEN_MARGIN, paddingRight: 4 },
   titles: { flex: 1, justifyContent: 'center' },
   content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
+  listContent: { flex: 1, gap: 8, paddingTop: 8 },
   footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
 }));

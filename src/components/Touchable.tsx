@@ -5,15 +5,9 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A button of any shape that dims while it is pressed or disabled. */
+/** A button of any shape that dims while it is pressed. */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
-  return (
-    <Pressable
-      role="button"
-      {...pressableProps}
-      style={({ pressed }) => [style, (pressed || pressableProps.disabled) && styles.dimmed]}
-    />
-  );
+  return <Pressable role="button" {...pressableProps} style={({ pressed }) => [style, pressed && styles.dimmed]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,9 @@
 import type { ChangeContext, Regatta } from '@/types';
 
-import { buildRegatta } from '../../../dev/samples/buildRegatta';
 import { applyImport } from './applyImport';
 import { buildImportPreview } from './importPreview';
 import { parseTable } from './parseTable';
+import { buildRegatta } from '../../../dev/samples/buildRegatta';
 
 const REGATTA = buildRegatta({ classes: [{ name: 'ILCA 6', competitors: [{ sailId: '1', divisionName: 'Youth' }] }] });
 

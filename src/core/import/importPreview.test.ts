@@ -1,9 +1,9 @@
 import { updateCompetitor } from '@/core/regatta/competitors';
 import { createRange } from '@/utils/collections';
 
-import { buildRegatta, getClassId, getCompetitorId } from '../../../dev/samples/buildRegatta';
 import { buildImportPreview } from './importPreview';
 import { parseTable } from './parseTable';
+import { buildRegatta, getClassId, getCompetitorId } from '../../../dev/samples/buildRegatta';
 
 const EVENT = buildRegatta({
   classes: [{ name: 'ILCA 6', competitors: [{ sailId: 'GBR 1', divisionName: 'Youth' }] }],

@@ -3,12 +3,12 @@ import * as fc from 'fast-check';
 import { regattaEventSchema } from '@/types/event';
 import { createRange } from '@/utils/collections';
 
-import { buildRegatta } from '../../../dev/samples/buildRegatta';
 import { applyImport } from './applyImport';
 import { TEXT_ENCODINGS } from './decodeText';
 import type { ReadResult } from './entryTable';
 import { buildImportPreview } from './importPreview';
 import { readEntryFile, readEntryText, readEventCompetitors } from './readEntries';
+import { buildRegatta } from '../../../dev/samples/buildRegatta';
 
 const ENTRY_LIST = 'Sail,Name\r\n12,Søren Holm\r\n';
 

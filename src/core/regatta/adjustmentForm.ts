@@ -3,9 +3,9 @@ import { z } from 'zod';
 import type { Adjustment, AdjustmentInput, ScoringCode } from '@/types';
 import { MAX_PENALTY_COUNT, MAX_REASON_LENGTH } from '@/types/limits';
 
+import { createIntegerSchema, createTextSchema } from './validation';
 import { parsePoints } from '../scoring/points';
 import { DEFAULT_PENALTY_PERCENT, SCORING_CODES } from '../scoring/scoringCodes';
-import { createIntegerSchema, createTextSchema } from './validation';
 
 export interface AdjustmentFormValues {
   code: ScoringCode | null;

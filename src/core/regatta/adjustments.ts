@@ -1,8 +1,8 @@
 import type { Adjustment, AdjustmentInput, ChangeContext, Entry, Race } from '@/types';
 import { groupBy } from '@/utils/collections';
 
-import { getDisplayCode, SCORING_CODES } from '../scoring/scoringCodes';
 import { getUnfinishedEntries } from './races';
+import { getDisplayCode, SCORING_CODES } from '../scoring/scoringCodes';
 
 export function addAdjustments(race: Race, inputs: readonly AdjustmentInput[], context: ChangeContext): Race {
   const added = inputs.map((input) => ({ ...input, id: context.createId(), createdAt: context.now, removedAt: null }));

@@ -1,10 +1,10 @@
 import type { AdjustmentInput, ChangeContext, Race, RaceRef, Regatta } from '@/types';
 
-import { SCORING_CODES } from '../scoring/scoringCodes';
 import { addAdjustments, getEffectiveAdjustments, getEntriesWithoutRecord, removeAdjustments } from './adjustments';
 import { getEntries } from './entries';
 import { getNextSequenceNumber } from './finishes';
 import { createRace, getAttempts, getRace, isRaceInProgress, isRaceRunning, putRace, updateRace } from './races';
+import { SCORING_CODES } from '../scoring/scoringCodes';
 
 /** Starts the race at `startAt`, or corrects its start time. */
 export function setStartTime(race: Race, startAt: number): Race {

@@ -2,6 +2,9 @@ import { format } from 'date-fns/format';
 
 import type { Regatta, Standings } from '@/types';
 
+import { escapeHtml, renderElement, renderText } from './html';
+import { SCOREBOARD_STYLES } from './scoreboardStyles';
+import { renderRaceTimes, renderRunningRace, renderStandings, type TableLimits } from './scoreboardTables';
 import { getClassDivisions } from '../regatta/classes';
 import { getClassRaces, isRaceOpen, isRaceRunning } from '../regatta/races';
 import { describeNonDefaultRules, summarizeStandings } from '../scoring/describeRules';
@@ -9,9 +12,6 @@ import { getRaceTable } from '../scoring/raceTable';
 import { rankDivision } from '../scoring/rankSeries';
 import { scoreClosedRaces, scoreSeries } from '../scoring/scoreSeries';
 import { getCodeMeaning } from '../scoring/scoringCodes';
-import { escapeHtml, renderElement, renderText } from './html';
-import { SCOREBOARD_STYLES } from './scoreboardStyles';
-import { renderRaceTimes, renderRunningRace, renderStandings, type TableLimits } from './scoreboardTables';
 
 export interface ScoreboardOptions {
   clubName: string;

@@ -3,12 +3,12 @@ import { format } from 'date-fns/format';
 import type { Entry, Race, RaceResult, RaceScore, ScoreRow } from '@/types';
 import { splitEvenly } from '@/utils/collections';
 
+import { escapeHtml, renderElement, renderTable, renderText } from './html';
 import { describeRaceState } from '../regatta/describeRaces';
 import { formatRaceTimes } from '../regatta/raceTimes';
 import { formatPoints, formatRacePoints } from '../scoring/points';
 import type { RaceTableRow } from '../scoring/raceTable';
 import { listTieNotes } from '../scoring/rankSeries';
-import { escapeHtml, renderElement, renderTable, renderText } from './html';
 
 /** A series table that exceeds either limit is split into several, each with its own header. */
 export interface TableLimits {

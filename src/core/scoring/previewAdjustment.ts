@@ -1,8 +1,8 @@
 import type { AdjustmentInput, RaceRef, Regatta, ScoreRow, Standings } from '@/types';
 
+import { scoreSeries } from './scoreSeries';
 import { addAdjustments } from '../regatta/adjustments';
 import { updateRace } from '../regatta/races';
-import { scoreSeries } from './scoreSeries';
 
 export interface AdjustmentPreview {
   /** The class's standings as they will be once the adjustment is saved. */

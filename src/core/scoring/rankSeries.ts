@@ -1,8 +1,8 @@
 import type { BoatClass, RaceResult, ScoreRow, SeriesScore, Standings, TieNote } from '@/types';
 import { groupBy } from '@/utils/collections';
 
-import { sortBySailId } from '../regatta/sailIds';
 import { createTiedBoat, describeTie, findTieDecision, type TiedBoat } from './tieBreaks';
+import { sortBySailId } from '../regatta/sailIds';
 
 function createScoreRow(series: SeriesScore, rank: number, tieNote: TieNote | null): ScoreRow {
   const { entry, raceScores, discarded, totalTenths, netTenths } = series;

@@ -1,8 +1,8 @@
 import type { Adjustment, BoatClass, Entry, FinishPosition, Race, RaceResult, RaceScore } from '@/types';
 
-import { getEffectiveAdjustments } from '../regatta/adjustments';
 import { getNonFinisherTenths, getPlaceTenths } from './points';
 import { DEFAULT_PENALTY_PERCENT, getDisplayCode, SCORING_CODES } from './scoringCodes';
+import { getEffectiveAdjustments } from '../regatta/adjustments';
 
 const NONE: readonly never[] = [];
 

@@ -1,12 +1,12 @@
 import type { BoatClass, Entry, RaceResult, RaceScore, Regatta, SeriesScore, Standings } from '@/types';
 import { getById } from '@/utils/collections';
 
-import { getEntries } from '../regatta/entries';
-import { getClassRaces, isRaceClosed, isRaceScored } from '../regatta/races';
 import { getDiscardCount, selectDiscards } from './discards';
 import { rankSeries } from './rankSeries';
 import { applyAverageRedress } from './redress';
 import { scoreRace } from './scoreRace';
+import { getEntries } from '../regatta/entries';
+import { getClassRaces, isRaceClosed, isRaceScored } from '../regatta/races';
 
 function sumSeries(entry: Entry, raceScores: RaceScore[], discardCount: number): SeriesScore {
   const discarded = selectDiscards(raceScores, discardCount);

@@ -8,11 +8,11 @@ import { useRegatta } from '@/hooks/useAppState';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { ScreenProps } from '@/types/navigation';
 
+import { EventTabs } from './EventTabs';
+import { ShareButton } from './ShareButton';
 import { RegisterTab } from '../register/RegisterTab';
 import { ResultsTab } from '../results/ResultsTab';
 import { SetupTab } from '../setup/SetupTab';
-import { EventTabs } from './EventTabs';
-import { ShareButton } from './ShareButton';
 
 export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactElement {
   const { eventId, tab, classId, raceNumber } = route.params;

@@ -43,7 +43,9 @@ const useStyles = createThemedStyles((palette) => ({
   track: { padding: 3, borderRadius: TAB_RADIUS + 3, backgroundColor: palette.brandOverlay },
   // Paper squares the inner corners one by one, so each is set here.
   tab: {
+    overflow: 'hidden',
     borderWidth: 0,
+    borderRadius: TAB_RADIUS,
     borderTopLeftRadius: TAB_RADIUS,
     borderTopRightRadius: TAB_RADIUS,
     borderBottomLeftRadius: TAB_RADIUS,

@@ -4,6 +4,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { ActionButton } from '@/components/ActionButton';
 import { BottomActionBar } from '@/components/BottomActionBar';
 import { MessagePanel } from '@/components/MessagePanel';
+import { useIsShortScreen } from '@/components/useIsShortScreen';
 import { getDefaultRace, getRace, isRaceClosed } from '@/core/regatta/races';
 import { useAppState } from '@/hooks/useAppState';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -12,8 +13,8 @@ import type { BoatClass, Regatta } from '@/types';
 import type { EventNavigation } from '@/types/navigation';
 
 import { BoatArea } from './boats/BoatArea';
-import { KeypadView } from './keypad/KeypadView';
 import { RaceHeader } from './header/RaceHeader';
+import { KeypadView } from './keypad/KeypadView';
 import type { RegisterSheet } from './registerSheet';
 import { RegisterSheets } from './sheets/RegisterSheets';
 import { useRegisterRace } from './useRegisterRace';
@@ -28,6 +29,7 @@ interface RegisterTabProps {
 
 export function RegisterTab({ regatta, boatClass, raceNumber, navigation }: RegisterTabProps): ReactElement {
   const runtime = useRuntime();
+  const isShortScreen = useIsShortScreen();
   const { event, races } = regatta;
   const race =
     raceNumber === null
@@ -65,7 +67,7 @@ export function RegisterTab({ regatta, boatClass, raceNumber, navigation }: Regi
     <>
       <RaceHeader
         register={register}
-        isCompact={view === 'grid'}
+        isCompact={view === 'grid' || isShortScreen}
         onSelectRace={(classId, number) => navigation.setParams({ classId, raceNumber: number })}
         onChangeSheet={setSheet}
       />

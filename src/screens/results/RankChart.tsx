@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Circle, G, Line, Polyline, Svg, Text } from 'react-native-svg';
 
 import { SurfaceCard } from '@/components/SurfaceCard';
-import { useDenseLayoutMetrics } from '@/hooks/useDenseLayoutMetrics';
+import { useDenseLayoutMetrics } from '@/components/useDenseLayoutMetrics';
 import { SCREEN_MARGIN, TEXT_STYLES, usePalette } from '@/theme';
 import { formatOrdinal } from '@/utils/text';
 

@@ -70,12 +70,17 @@ export function ResultsHeader({
           renderTrigger={(triggerProps) => <FilterChip kind="menu" selected {...triggerProps} />}
         />
         {divisions.length > 0 && (
-          <ChoicePicker<string | null>
-            label="Division"
-            choices={[{ value: null, label: 'All divisions' }, ...createNamedChoices(divisions)]}
-            value={filter.divisionId}
-            onChange={(divisionId) => onChangeFilter({ ...filter, divisionId })}
-          />
+          <View style={styles.divisionFilter}>
+            <ChoicePicker<string | null>
+              label="Division"
+              choices={[
+                { value: null, label: 'Overall', description: 'The whole class' },
+                ...createNamedChoices(divisions),
+              ]}
+              value={filter.divisionId}
+              onChange={(divisionId) => onChangeFilter({ ...filter, divisionId })}
+            />
+          </View>
         )}
         <View>
           <ChoicePicker<number | null>
@@ -109,6 +114,7 @@ const styles = StyleSheet.create({
   // In landscape the summary fits beside the filters.
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingLeft: SCREEN_MARGIN, paddingTop: 6 },
   filters: { maxWidth: '100%', paddingRight: SCREEN_MARGIN },
+  divisionFilter: { maxWidth: 132 },
   summary: { flexGrow: 1, flexBasis: 280, flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
   running: { width: '100%', paddingRight: SCREEN_MARGIN, paddingBottom: 8 },
 });

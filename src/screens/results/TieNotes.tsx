@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
+import { useIsShortScreen } from '@/components/useIsShortScreen';
 import { listTieNotes } from '@/core/scoring/rankSeries';
 import { usePalette } from '@/theme';
 import type { ScoreRow } from '@/types';
@@ -18,6 +19,7 @@ export function TieNotes({ rows }: TieNotesProps): ReactElement | null {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const [isListOpen, setIsListOpen] = useState(false);
+  const isShortScreen = useIsShortScreen();
   const notes = listTieNotes(rows);
   if (notes.length === 0) return null;
   return (
@@ -26,8 +28,12 @@ export function TieNotes({ rows }: TieNotesProps): ReactElement | null {
         tone="info"
         icon="scale-balance"
         title={notes[0].summary}
-        message={notes[0].detail}
-        action={notes.length > 1 ? { label: `${notes.length} ties`, onPress: () => setIsListOpen(true) } : undefined}
+        message={isShortScreen ? undefined : notes[0].detail}
+        action={
+          notes.length > 1 || isShortScreen
+            ? { label: notes.length > 1 ? `${notes.length} ties` : 'Why', onPress: () => setIsListOpen(true) }
+            : undefined
+        }
         fullWidth
       />
       {isListOpen && (

@@ -48,15 +48,19 @@ export function PublicationRow({ publication }: PublicationRowProps): ReactEleme
         <AppText variant="caption" color={status === 'failed' ? 'error' : 'secondaryText'}>
           {describeProgress(publication)}
         </AppText>
+        {status === 'pending' && (
+          <View style={styles.pendingTag}>
+            <StatusTag {...STATUS_TAGS.pending} />
+          </View>
+        )}
       </View>
-      {status === 'failed' ? (
+      {status === 'sent' && <StatusTag {...STATUS_TAGS.sent} />}
+      {status === 'failed' && (
         <ActionButton
           label={failure?.code === OTHER_DEVICE_CODE ? 'Take over' : 'Retry'}
           emphasis="text"
           onPress={() => retryPublication(runtime, id)}
         />
-      ) : (
-        <StatusTag {...STATUS_TAGS[status]} />
       )}
       {status !== 'sent' && (
         <View style={styles.removeButton}>
@@ -73,5 +77,6 @@ export function PublicationRow({ publication }: PublicationRowProps): ReactEleme
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 8 },
+  pendingTag: { alignSelf: 'flex-start', marginTop: 4 },
   removeButton: { marginLeft: -4, marginRight: -14 },
 });

@@ -10,8 +10,8 @@ import { updateEvent } from '@/core/regatta/events';
 import { createFileName } from '@/core/reports/fileNames';
 import type { Regatta } from '@/types';
 
-import { readBackups } from '../backups/backupFiles';
 import { backUpRegatta } from '../backups/automaticBackups';
+import { readBackups } from '../backups/backupFiles';
 import { ensurePublishToken } from '../publishing/queuePublications';
 import { findRegatta, findUnavailableEvent, getRegatta, putRegatta } from '../regattas';
 import { createChangeContext, type Runtime } from '../runtime';

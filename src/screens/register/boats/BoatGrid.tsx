@@ -1,8 +1,8 @@
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useDenseLayoutMetrics } from '@/components/useDenseLayoutMetrics';
 import { VirtualList } from '@/components/VirtualList';
-import { useDenseLayoutMetrics } from '@/hooks/useDenseLayoutMetrics';
 import { recordFinish } from '@/store/actions/finishActions';
 
 import type { RegisterPartProps } from '../registerSheet';

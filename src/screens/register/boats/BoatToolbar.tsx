@@ -5,6 +5,7 @@ import { AppIcon } from '@/components/AppIcon';
 import { GroupHeading } from '@/components/GroupHeading';
 import { IconAction } from '@/components/IconAction';
 import { Touchable } from '@/components/Touchable';
+import { useDenseLayoutMetrics } from '@/components/useDenseLayoutMetrics';
 import { canStartRace } from '@/core/regatta/raceLifecycle';
 import { isRaceInProgress } from '@/core/regatta/races';
 import { recordFinish } from '@/store/actions/finishActions';
@@ -25,14 +26,18 @@ const VIEWS = [
   { name: 'grid', icon: 'view-grid-outline' },
 ] as const;
 
-function describeUnfinishedBoats(race: Race): string {
-  if (canStartRace(race)) return 'Entered';
-  return isRaceInProgress(race) ? 'Racing' : 'No finish';
+const MIN_WIDTH_FOR_ONE_LINE = 370;
+
+function getHeadingParts(race: Race, unfinishedCount: number): (string | number)[] {
+  if (race.isAbandoned) return ['Records'];
+  if (canStartRace(race) || race.countdown) return ['Entered', unfinishedCount];
+  return [isRaceInProgress(race) ? 'Racing' : 'No finish', unfinishedCount];
 }
 
 export function BoatToolbar({ register, view, onViewChanged, onChangeSheet }: BoatToolbarProps): ReactElement {
   const styles = useStyles();
   const { race, target, unfinishedEntries } = register;
+  const { contentWidth, textScale } = useDenseLayoutMetrics();
   const otherView = view === 'list' ? 'grid' : 'list';
 
   function toggleView(): void {
@@ -43,7 +48,9 @@ export function BoatToolbar({ register, view, onViewChanged, onChangeSheet }: Bo
   return (
     <View style={styles.toolbar}>
       <GroupHeading dense numberOfLines={2} style={styles.heading}>
-        {`${describeUnfinishedBoats(race)} · ${unfinishedEntries.length}`}
+        {getHeadingParts(race, unfinishedEntries.length).join(
+          contentWidth / textScale >= MIN_WIDTH_FOR_ONE_LINE ? ' · ' : '\n',
+        )}
       </GroupHeading>
       {!race.isAbandoned && (
         <>
@@ -65,7 +72,7 @@ export function BoatToolbar({ register, view, onViewChanged, onChangeSheet }: Bo
 const useStyles = createThemedStyles((palette) => ({
   toolbar: { height: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', paddingLeft: SCREEN_MARGIN },
   heading: { flex: 1, minWidth: 64 },
-  toggle: { height: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', marginLeft: 8 },
+  toggle: { height: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', marginLeft: 6, marginRight: -6 },
   toggleIcon: { padding: 6, borderRadius: 8 },
   currentToggleIcon: { backgroundColor: palette.primaryContainer },
 }));

@@ -6,9 +6,9 @@ import { AppText } from '@/components/AppText';
 import { GroupHeading } from '@/components/GroupHeading';
 import { layout } from '@/components/layoutStyles';
 import { Touchable } from '@/components/Touchable';
+import { useIsShortScreen } from '@/components/useIsShortScreen';
 import { VirtualList } from '@/components/VirtualList';
 import type { ListedFinisher } from '@/core/regatta/finisherList';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { removeFinish } from '@/store/actions/finishActions';
 import { createThemedStyles, SCREEN_MARGIN, TOUCH_TARGET } from '@/theme';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { StatusTag } from '@/components/StatusTag';
 import { VirtualList } from '@/components/VirtualList';
 import { recordFinish } from '@/store/actions/finishActions';
+import { createThemedStyles } from '@/theme';
 import type { Entry } from '@/types';
 import { formatOrdinal } from '@/utils/text';
 
@@ -13,6 +13,7 @@ import type { RegisterPartProps } from '../registerSheet';
 import { SwipeRow } from './SwipeRow';
 
 export function RacingList({ register, onChangeSheet }: RegisterPartProps): ReactElement {
+  const styles = useStyles();
   const { race, target, unfinishedEntries, codesByCompetitorId } = register;
 
   function renderEntry({ competitorId, sailId, name }: Entry): ReactElement {
@@ -52,6 +53,6 @@ export function RacingList({ register, onChangeSheet }: RegisterPartProps): Reac
   );
 }
 
-const styles = StyleSheet.create({
-  hint: { paddingVertical: 6, textAlign: 'center' },
-});
+const useStyles = createThemedStyles((palette) => ({
+  hint: { paddingVertical: 6, borderTopWidth: 1, borderColor: palette.divider, textAlign: 'center' },
+}));

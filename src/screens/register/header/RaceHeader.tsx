@@ -15,7 +15,7 @@ import { RaceStateNotice } from './RaceStateNotice';
 import { TimerBar } from './TimerBar';
 
 interface RaceHeaderProps extends RegisterPartProps {
-  /** Puts the timer beside the pickers, to leave the screen to the grid. */
+  /** Puts the timer beside the pickers, to leave more of the screen to the boats. */
   isCompact: boolean;
   /** Without a number, the class's default race is selected. */
   onSelectRace: (classId: string, number?: number) => void;

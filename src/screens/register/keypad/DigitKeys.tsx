@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIsShortScreen } from '@/components/useIsShortScreen';
 import { CONTROL_RADIUS, createThemedStyles, TOUCH_TARGET } from '@/theme';
 
 interface DigitKeysProps {

@@ -5,20 +5,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { FilterChip } from '@/components/FilterChip';
 import { layout } from '@/components/layoutStyles';
+import { useIsShortScreen } from '@/components/useIsShortScreen';
 import { getEntriesInSailOrder } from '@/core/regatta/entries';
 import type { Finisher } from '@/core/regatta/finishes';
 import { getDefaultRace, isRaceClosed, isRaceOpen } from '@/core/regatta/races';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useRuntime } from '@/hooks/useRuntime';
 import { recordFinish } from '@/store/actions/finishActions';
 import { createThemedStyles, SCREEN_MARGIN } from '@/theme';
 import type { Race, Regatta } from '@/types';
 
-import { LatestFinishNotice } from '../boats/LatestFinishNotice';
-import { UnlistedBoatButton } from '../boats/UnlistedBoatButton';
 import { DigitKeys } from './DigitKeys';
 import { KeypadMatches } from './KeypadMatches';
 import { findKeypadMatches, findLatestFinisher, type KeypadClass } from './keypadModel';
+import { LatestFinishNotice } from '../boats/LatestFinishNotice';
+import { UnlistedBoatButton } from '../boats/UnlistedBoatButton';
 
 interface KeypadViewProps {
   regatta: Regatta;

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
-import { FilterChip } from '@/components/FilterChip';
-import { layout } from '@/components/layoutStyles';
+import { AppText } from '@/components/AppText';
 import { ListRow } from '@/components/ListRow';
+import { Touchable } from '@/components/Touchable';
+import { CONTROL_RADIUS, createThemedStyles } from '@/theme';
 import type { Entry } from '@/types';
 import { formatCount } from '@/utils/text';
 
@@ -21,6 +22,7 @@ function describeOutcome(dnfCount: number, dncCount: number): string {
 
 /** Lists the boats without a record, each switchable between DNF and DNC. */
 export function NonFinisherPicker({ entries, dncCompetitorIds, onChange }: NonFinisherPickerProps): ReactElement {
+  const styles = useStyles();
   const dnfCount = entries.length - dncCompetitorIds.length;
   return (
     <View>
@@ -35,23 +37,46 @@ export function NonFinisherPicker({ entries, dncCompetitorIds, onChange }: NonFi
           />
         }
       />
-      <View style={layout.chipRow}>
+      <View style={styles.tiles}>
         {entries.map(({ competitorId, sailId }) => {
           const isDnc = dncCompetitorIds.includes(competitorId);
+          const code = isDnc ? 'DNC' : 'DNF';
           return (
-            <FilterChip
+            <Touchable
               key={competitorId}
-              label={`${sailId} · ${isDnc ? 'DNC' : 'DNF'}`}
-              selected={isDnc}
+              aria-label={`${sailId}: ${code}`}
               onPress={() =>
                 onChange(
                   isDnc ? dncCompetitorIds.filter((id) => id !== competitorId) : [...dncCompetitorIds, competitorId],
                 )
               }
-            />
+              style={styles.touchTarget}
+            >
+              <View style={[styles.tile, isDnc && styles.dncTile]}>
+                <AppText variant="scoreStrong" dense>
+                  {sailId}
+                </AppText>
+                <AppText variant="columnTitle" color={isDnc ? 'primary' : 'error'} dense>
+                  {code}
+                </AppText>
+              </View>
+            </Touchable>
           );
         })}
       </View>
     </View>
   );
 }
+
+const useStyles = createThemedStyles((palette) => ({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -4 },
+  touchTarget: { minWidth: '33.3%', maxWidth: '100%', padding: 4 },
+  tile: {
+    alignItems: 'center',
+    padding: 4,
+    borderRadius: CONTROL_RADIUS,
+    borderWidth: 1,
+    borderColor: palette.divider,
+  },
+  dncTile: { borderColor: palette.primary, backgroundColor: palette.primaryContainer },
+}));

@@ -48,7 +48,7 @@ export function PlacePickerSheet({
     />
   );
   return (
-    <Sheet title={title} subtitle="Tap the place she takes. The others make room." containsList onDismiss={onDismiss}>
+    <Sheet title={title} subtitle="Tap the place that she takes." containsList onDismiss={onDismiss}>
       {code && (
         <Notice tone="warning" icon="alert-outline" message={`Her ${code} applies until you clear it.`} fullWidth />
       )}

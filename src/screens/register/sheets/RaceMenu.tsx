@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { type MenuItem, MenuSheet } from '@/components/MenuSheet';
+import { RaceTimesRow } from '@/components/RaceTimesRow';
+import { SurfaceCard } from '@/components/SurfaceCard';
 import { canRecallStart, findReinstatableAttempt } from '@/core/regatta/raceLifecycle';
 import { getAttempts } from '@/core/regatta/races';
 import { abandonRace, recallStart, reinstateRace } from '@/store/actions/raceActions';
@@ -56,6 +58,12 @@ export function RaceMenu({ register, onChangeSheet }: RegisterPartProps): ReactE
           onPress: () => abandonRace(target),
         },
       ]}
-    />
+    >
+      {regatta.event.timerEnabled && (
+        <SurfaceCard>
+          <RaceTimesRow race={race} />
+        </SurfaceCard>
+      )}
+    </MenuSheet>
   );
 }

@@ -21,15 +21,13 @@ export function ScrollingColumns({
   renderRaceCell,
   total,
 }: ScrollingColumnsProps): ReactElement {
-  const { raceColumnWidth, sumColumnWidth, viewportWidth, scrollContentWidth } = layout;
+  const { columnWidth, viewportWidth, scrollContentWidth } = layout;
   const scrolledStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -offset.get() }] }));
   return (
     <View style={[styles.viewport, { width: viewportWidth }]}>
       <Animated.View style={[styles.content, { width: scrollContentWidth }, scrolledStyle]}>
-        {mountedRaceIndexes.map((index) =>
-          renderRaceCell(index, getCellStyle(index * raceColumnWidth, raceColumnWidth)),
-        )}
-        <View style={getCellStyle(scrollContentWidth - sumColumnWidth, sumColumnWidth)}>{total}</View>
+        {mountedRaceIndexes.map((index) => renderRaceCell(index, getCellStyle(index * columnWidth, columnWidth)))}
+        <View style={getCellStyle(scrollContentWidth - columnWidth, columnWidth)}>{total}</View>
       </Animated.View>
     </View>
   );

@@ -37,11 +37,11 @@ export function SeriesHeader({ scroll, raceResults }: SeriesHeaderProps): ReactE
           </View>
         )}
       />
-      <View style={[tableStyles.cell, { width: layout.sumColumnWidth }]}>
+      <View style={[tableStyles.cell, { width: layout.netColumnWidth }]}>
         <AppText {...TITLE_PROPS}>Net</AppText>
       </View>
       {visibleFraction < 1 && (
-        <View style={[styles.scrollTrack, { right: layout.sumColumnWidth, width: layout.viewportWidth }]}>
+        <View style={[styles.scrollTrack, { right: layout.netColumnWidth, width: layout.viewportWidth }]}>
           <Animated.View style={[styles.scrollThumb, { width: layout.viewportWidth * visibleFraction }, thumbStyle]} />
         </View>
       )}

@@ -58,7 +58,7 @@ export const SeriesRow = memo(function SeriesRow({
           </AppText>
         }
       />
-      <View style={[styles.cell, styles.netCell, { width: scroll.layout.sumColumnWidth }]}>
+      <View style={[styles.cell, styles.netCell, { width: scroll.layout.netColumnWidth }]}>
         <AppText variant="scoreStrong" aria-label={`${entry.sailId}, net: ${net}`} dense>
           {net}
         </AppText>

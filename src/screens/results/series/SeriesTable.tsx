@@ -4,8 +4,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '@/components/layoutStyles';
+import { useDenseLayoutMetrics } from '@/components/useDenseLayoutMetrics';
 import { VirtualList } from '@/components/VirtualList';
-import { useDenseLayoutMetrics } from '@/hooks/useDenseLayoutMetrics';
 import type { RaceResult, ScoreRow } from '@/types';
 
 import type { TableHandlers } from '../tableParts';

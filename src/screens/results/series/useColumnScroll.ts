@@ -3,10 +3,11 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
   clamp,
+  Easing,
   type SharedValue,
   useAnimatedReaction,
   useSharedValue,
-  withDecay,
+  withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -22,6 +23,8 @@ export interface ColumnScroll {
 
 /** The mounted columns change in steps of this many, and extend one step beyond each side of the viewport. */
 const COLUMNS_PER_STEP = 4;
+/** A released drag travels on for this long at its velocity, then stops on a column boundary. */
+const MOMENTUM_SECONDS = 0.2;
 
 export function useColumnScroll(
   layout: SeriesLayout,
@@ -30,7 +33,7 @@ export function useColumnScroll(
   const offset = useSharedValue(0);
   const [step, setStep] = useState(0);
   const maxOffset = layout.scrollContentWidth - layout.viewportWidth;
-  const stepWidth = layout.raceColumnWidth * COLUMNS_PER_STEP;
+  const stepWidth = layout.columnWidth * COLUMNS_PER_STEP;
 
   useEffect(() => offset.set(Math.min(offset.get(), maxOffset)), [offset, maxOffset]);
   useAnimatedReaction(
@@ -47,11 +50,16 @@ export function useColumnScroll(
     .failOffsetY([-10, 10])
     .onBegin(() => cancelAnimation(offset))
     .onChange(({ changeX }) => offset.set(clamp(offset.get() - changeX, 0, maxOffset)))
-    .onEnd(({ velocityX }) => offset.set(withDecay({ velocity: -velocityX, clamp: [0, maxOffset] })));
+    .onEnd(({ velocityX }) => {
+      const columnIndex = Math.round((offset.get() - velocityX * MOMENTUM_SECONDS) / layout.columnWidth);
+      offset.set(
+        withTiming(clamp(columnIndex * layout.columnWidth, 0, maxOffset), { easing: Easing.out(Easing.cubic) }),
+      );
+    });
 
   const scroll = useMemo(() => {
     const startIndex = (step - 1) * COLUMNS_PER_STEP;
-    const endIndex = (step + 2) * COLUMNS_PER_STEP + layout.viewportWidth / layout.raceColumnWidth;
+    const endIndex = (step + 2) * COLUMNS_PER_STEP + layout.viewportWidth / layout.columnWidth;
     const mountedRaceIndexes = [...Array(raceCount).keys()].filter((index) => index >= startIndex && index < endIndex);
     return { layout, offset, mountedRaceIndexes };
   }, [layout, offset, raceCount, step]);
