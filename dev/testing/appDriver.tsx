@@ -1,5 +1,6 @@
 // Drives the whole app in a screen test, through the controls that the officer uses.
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -9,6 +10,7 @@ import type { Regatta } from '@/types';
 import { createFakeServices, type FakeServices } from './fakeServices';
 import { buildRegatta, type ClassDescription } from '../samples/buildRegatta';
 
+type Element = ReturnType<typeof screen.getByText>;
 type Tab = 'Setup' | 'Register' | 'Results';
 
 /** Advances the clock, and lets the promises and renders that it causes finish. */
@@ -45,7 +47,7 @@ export async function openEventTab(tab: Tab, ...classes: ClassDescription[]): Pr
 }
 
 /** Returns the control with the accessibility label `name`, else with that text. The last match is the topmost. */
-function getControl(name: string | RegExp): ReturnType<typeof screen.getByText> {
+function getControl(name: string | RegExp): Element {
   const labelled = screen.queryAllByLabelText(name);
   const matches = labelled.length > 0 ? labelled : screen.getAllByText(name);
   return matches[matches.length - 1];
@@ -85,9 +87,20 @@ export async function swipeRows(direction: 'left' | 'right', ...sailIds: string[
   for (const sailId of sailIds) await dragRow(direction, sailId, 120);
 }
 
+/** FlashList reuses its cells in any order and positions each with `top`. */
+function getListOffset(element: Element | null): number {
+  if (!element) return 0;
+  const { top } = StyleSheet.flatten(element.props.style) ?? {};
+  return typeof top === 'number' ? top : getListOffset(element.parent);
+}
+
+function sortAsDisplayed(rows: Element[]): Element[] {
+  return rows.sort((first, second) => getListOffset(first) - getListOffset(second));
+}
+
 /** Returns each row of the series table as its visible text, without the competitor's name: "1 A 1 (5) 6 1". */
 export function readSeriesTable(): string[] {
-  return screen.getAllByTestId('series row').map((row) => {
+  return sortAsDisplayed(screen.getAllByTestId('series row')).map((row) => {
     const [rank, sailId, , ...scores] = within(row)
       .getAllByText(/./)
       .map((text) => text.props.children);
@@ -98,7 +111,7 @@ export function readSeriesTable(): string[] {
 /** Returns the rows of Register's Finished list as "1st A", expanding it first. */
 export async function readFinishedList(): Promise<string[]> {
   if (screen.queryByText('Show all')) await pressControls('Show all');
-  return screen
-    .getAllByLabelText(/^\d+(st|nd|rd|th), /)
-    .map((row) => row.props.accessibilityLabel.split(', ').slice(0, 2).join(' '));
+  return sortAsDisplayed(screen.getAllByLabelText(/^\d+(st|nd|rd|th), /)).map((row) =>
+    row.props.accessibilityLabel.split(', ').slice(0, 2).join(' '),
+  );
 }

@@ -70,8 +70,10 @@ export function undoLastAction(runtime: Runtime, eventId: string): RaceRef | nul
   changeRegatta(runtime, eventId, ({ event, races }) => {
     const keptRaces = races.filter((race) => !step.changedRaceIds.includes(race.id));
     const restoredRaces = step.previousRaces.filter((race) => step.changedRaceIds.includes(race.id));
-    return step.addedCompetitorIds.reduce(deleteCompetitor, { event, races: [...keptRaces, ...restoredRaces] });
+    return { event, races: [...keptRaces, ...restoredRaces] };
   });
+  // A separate, later change: stored first, the deletion would take the competitor's finish with it.
+  changeRegatta(runtime, eventId, (regatta) => step.addedCompetitorIds.reduce(deleteCompetitor, regatta));
   setUndoSteps(runtime, eventId, steps.slice(0, -1));
   runtime.services.device.vibrate('correction');
   showToast(runtime, `Undone: ${step.description}`);

@@ -2,7 +2,7 @@ import type { Race, Regatta, RegattaEvent } from '@/types';
 import { formatCount, joinWithDots } from '@/utils/text';
 
 import { cancelCountdown } from './countdown';
-import { isRaceScored } from './races';
+import { isRaceScored, putRace } from './races';
 
 export type EventDetails = Pick<RegattaEvent, 'name' | 'timerEnabled' | 'uploadFileName'>;
 
@@ -20,8 +20,9 @@ export function updateEvent(regatta: Regatta, changes: Partial<RegattaEvent>): R
 
 /** Turning the timer off cancels any countdown, which would otherwise set a start time. */
 export function updateEventDetails(regatta: Regatta, details: Partial<EventDetails>): Regatta {
-  const races = details.timerEnabled === false ? regatta.races.map(cancelCountdown) : regatta.races;
-  return { ...updateEvent(regatta, details), races };
+  const cancelledRaces =
+    details.timerEnabled === false ? regatta.races.filter((race) => race.countdown).map(cancelCountdown) : [];
+  return cancelledRaces.reduce(putRace, updateEvent(regatta, details));
 }
 
 /** Returns the time of the last change to the event's setup or any of its races. */

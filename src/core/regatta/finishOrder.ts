@@ -17,7 +17,7 @@ function removeFromOrder(finishes: readonly Finish[], finishId: string): Finish[
     if (finish.id === finishId) return [];
     const previous = finishes[index - 1];
     // When the first boat of a dead heat is removed, the second must not tie with the boat ahead of both.
-    const becomesFirstOfDeadHeat = previous?.id === finishId && !previous.isTiedWithPrevious;
+    const becomesFirstOfDeadHeat = index > 0 && previous.id === finishId && !previous.isTiedWithPrevious;
     return becomesFirstOfDeadHeat ? { ...finish, isTiedWithPrevious: false } : finish;
   });
 }

@@ -1,6 +1,6 @@
 import type { AdjustmentInput, ChangeContext, Race, RaceRef, Regatta } from '@/types';
 
-import { addAdjustments, getEffectiveAdjustments, getEntriesWithoutRecord, removeAdjustments } from './adjustments';
+import { addAdjustments, getEntriesWithoutRecord, removeAdjustments } from './adjustments';
 import { getEntries } from './entries';
 import { getNextSequenceNumber } from './finishes';
 import { createRace, getAttempts, getRace, isRaceInProgress, isRaceRunning, putRace, updateRace } from './races';
@@ -53,11 +53,12 @@ export function abandonRace(race: Race): Race {
 export function resailRace(regatta: Regatta, raceRef: RaceRef, context: ChangeContext): Regatta {
   const abandoned = getRace(regatta.races, raceRef);
   if (!abandoned.isAbandoned) return regatta;
-  // A ZFP carries over even when a later code, such as RET, superseded it in the abandoned attempt.
-  const zFlagPenalties = abandoned.adjustments.filter(({ code, removedAt }) => code === 'ZFP' && removedAt === null);
-  const blackFlags = [...getEffectiveAdjustments(abandoned).values()].flat().filter(({ code }) => code === 'BFD');
+  // They carry over even when a later code, such as RET, superseded them in the abandoned attempt.
+  const carriedOver = abandoned.adjustments.filter(
+    ({ code, removedAt }) => (code === 'ZFP' || code === 'BFD') && removedAt === null,
+  );
   const resail = createRace(raceRef, abandoned.attempt + 1);
-  return putRace(regatta, addAdjustments(resail, [...zFlagPenalties, ...blackFlags], context));
+  return putRace(regatta, addAdjustments(resail, carriedOver, context));
 }
 
 /** Returns the attempt that can be reinstated: the last abandoned one, unless its resail has begun. */
