@@ -8,6 +8,7 @@ import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { ModalBackground } from './components/ModalBackground';
 import { RuntimeContext } from './hooks/useRuntime';
 import { RootNavigator } from './navigation/RootNavigator';
 import { SaveFailureFrame } from './screens/shell/SaveFailureFrame';
@@ -47,7 +48,9 @@ export function App({ services }: AppProps): ReactElement | null {
         <RuntimeContext value={runtime}>
           <PaperProvider theme={isDark ? DARK_THEME : LIGHT_THEME}>
             <StatusBar style="light" />
-            <SaveFailureFrame>{isLoaded ? <RootNavigator /> : <StartupScreen />}</SaveFailureFrame>
+            <ModalBackground>
+              <SaveFailureFrame>{isLoaded ? <RootNavigator /> : <StartupScreen />}</SaveFailureFrame>
+            </ModalBackground>
             <ToastHost />
           </PaperProvider>
         </RuntimeContext>

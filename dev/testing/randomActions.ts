@@ -41,7 +41,14 @@ export function performRandomAction(runtime: Runtime, backup: Regatta, getRandom
     finish && (() => finishActions.moveFinish(target, finish, 1)),
     finish && (() => finishActions.toggleDeadHeat(target, finish)),
     competitorId && (() => finishActions.insertMissedFinish(target, competitorId, 0)),
-    unidentified && competitor && (() => finishActions.identifyFinish(target, unidentified, competitor)),
+    unidentified &&
+      competitor &&
+      (() =>
+        finishActions.identifyFinish(target, unidentified, {
+          ...target,
+          classId: competitor.classId,
+          competitorId: competitor.id,
+        })),
     unidentified && (() => finishActions.identifyAsNewCompetitor(target, unidentified, newEntry)),
     competitorId && (() => adjustmentActions.recordLineCode(target, competitorId, 'BFD')),
     competitorId && (() => adjustmentActions.saveAdjustment(target, { competitorId, code: 'DSQ', reason: 'Protest' })),
@@ -51,6 +58,7 @@ export function performRandomAction(runtime: Runtime, backup: Regatta, getRandom
     () => raceActions.closeRace(target, competitorId ? [competitorId] : []),
     isEditable ? () => raceActions.abandonRace(target) : () => raceActions.resailRace(target),
     () => raceActions.reinstateRace(target),
+    () => undoLastAction(runtime, eventId),
     () => undoLastAction(runtime, eventId),
     () => undoLastAction(runtime, eventId),
     () => setupActions.addCompetitor(runtime, eventId, newEntry),

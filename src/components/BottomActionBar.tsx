@@ -39,7 +39,7 @@ export function BottomActionBar({
       aria-label={label}
       onPress={() => onPress()}
       disabled={disabled}
-      style={[styles.action, disabled && layout.disabled]}
+      style={[styles.action, disabled && layout.dimmed]}
     >
       <View style={isMain && styles.mainButton}>
         <AppIcon name={icon} color={isMain ? 'onAccent' : 'onBrand'} size={isMain ? 30 : 24} />

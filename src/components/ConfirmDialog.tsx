@@ -1,9 +1,10 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
+import { useModalFocus } from './ModalBackground';
 
 interface ConfirmDialogProps {
   title: string;
@@ -20,9 +21,7 @@ interface ConfirmDialogProps {
 export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, onConfirm, onDismiss, children } = props;
   const { height } = useWindowDimensions();
-
-  // A form's keyboard would cover the dialog's buttons.
-  useEffect(() => Keyboard.dismiss(), []);
+  useModalFocus();
 
   function handleConfirm(): void {
     onConfirm();

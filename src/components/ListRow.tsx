@@ -31,7 +31,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   // The description keeps its contrast, because it says why the row is disabled.
-  const disabledStyle = touchableProps.disabled && layout.disabled;
+  const disabledStyle = touchableProps.disabled && layout.dimmed;
   const content = (
     <>
       {leading}

@@ -8,6 +8,7 @@ import { createThemedStyles, SCREEN_MARGIN } from '@/theme';
 import { AppText } from './AppText';
 import { IconAction } from './IconAction';
 import { layout } from './layoutStyles';
+import { useModalFocus } from './ModalBackground';
 
 export interface SheetProps {
   title: string;
@@ -22,6 +23,7 @@ export interface SheetProps {
 
 /** A modal panel at the bottom of the screen. It is shown for as long as it is mounted. */
 export function Sheet({ title, subtitle, onDismiss, footer, containsList, children }: SheetProps): ReactElement {
+  useModalFocus();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
@@ -29,7 +31,7 @@ export function Sheet({ title, subtitle, onDismiss, footer, containsList, childr
   const maxHeight = heightAboveKeyboard - insets.top - 24;
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" accessibilityViewIsModal style={layout.fill}>
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         <View style={layout.fill} onLayout={({ nativeEvent }) => setHeightAboveKeyboard(nativeEvent.layout.height)}>
           <Modal visible onDismiss={onDismiss} overlayAccessibilityLabel="Dismiss" style={styles.wrapper}>
             <View

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { layout } from './layoutStyles';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -7,9 +9,5 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** A button of any shape that dims while it is pressed. */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
-  return <Pressable role="button" {...pressableProps} style={({ pressed }) => [style, pressed && styles.dimmed]} />;
+  return <Pressable role="button" {...pressableProps} style={({ pressed }) => [style, pressed && layout.dimmed]} />;
 }
-
-const styles = StyleSheet.create({
-  dimmed: { opacity: 0.5 },
-});

@@ -16,6 +16,6 @@ export const layout = StyleSheet.create({
   stack: { gap: 12 },
   screenContent: { padding: SCREEN_MARGIN, gap: 12 },
   screenMargins: { paddingHorizontal: SCREEN_MARGIN },
-  disabled: { opacity: 0.45 },
+  dimmed: { opacity: 0.45 },
   centeredText: { textAlign: 'center' },
 });

@@ -7,9 +7,10 @@ import { backupFiles } from './files/backupFiles';
 import { documents } from './files/documents';
 import { HtmlView } from './HtmlView';
 import { httpPublishApi } from './publishing/httpPublishApi';
+import { createDurableStorage } from './storage';
 
 export const phoneServices: AppServices = {
-  storage: AsyncStorage,
+  storage: createDurableStorage(AsyncStorage),
   backupFiles,
   documents,
   device,

@@ -2,6 +2,7 @@ import { EVENT_ID, startPhoneWithEvent } from '../../dev/testing/storeSupport';
 import { editEvent } from './actions/eventActions';
 import { beginCountdown, postponeStart } from './actions/raceActions';
 import { getRegatta } from './regattas';
+import { undoLastAction } from './undoHistory';
 
 const BEGIN_TIME = 1_000_000;
 
@@ -56,6 +57,17 @@ it('continues after a restart', async () => {
   await jest.advanceTimersByTimeAsync(180_000);
 
   expect(getStartTime(phone)).toBe(BEGIN_TIME + 180_000);
+});
+
+it('cannot be brought back by Undo once the timer is off', async () => {
+  const phone = await startCountdown();
+  postponeStart(phone.target);
+  editEvent(phone.runtime, EVENT_ID, { timerEnabled: false });
+
+  undoLastAction(phone.runtime, EVENT_ID);
+  await jest.advanceTimersByTimeAsync(180_000);
+
+  expect(getStartTime(phone)).toBeUndefined();
 });
 
 it.each([

@@ -3,6 +3,7 @@ import { getFinishOrder, getScoresBySailId } from '../../dev/testing/coreSupport
 import { EVENT_ID, startPhoneWithEvent } from '../../dev/testing/storeSupport';
 import { saveAdjustment } from './actions/adjustmentActions';
 import { identifyAsNewCompetitor, recordFinish, removeFinish } from './actions/finishActions';
+import { abandonRace, resailRace } from './actions/raceActions';
 import { addCompetitor, deleteCompetitor } from './actions/setupActions';
 import { getRegatta } from './regattas';
 import { undoLastAction } from './undoHistory';
@@ -58,4 +59,32 @@ it('does not bring back the finish of a deleted competitor', async () => {
   undoLastAction(runtime, EVENT_ID);
 
   expect(getFinishOrder(getRegatta(runtime, EVENT_ID))).toEqual(['1 ?', '2 B', '3 C']);
+});
+
+it('does not bring back an adjustment of a competitor whose entry was undone', async () => {
+  const { runtime, target } = await startMidRace();
+  recordFinish(target, { competitorId: getCompetitorId('C') });
+  identifyAsNewCompetitor(target, getRegatta(runtime, EVENT_ID).races[0].finishes[1], NEW_ENTRY);
+  saveAdjustment(target, {
+    competitorId: getRegatta(runtime, EVENT_ID).event.competitors[3].id,
+    code: 'DSQ',
+    reason: 'Protest',
+  });
+
+  undoLastAction(runtime, EVENT_ID);
+  undoLastAction(runtime, EVENT_ID);
+
+  expect(getRegatta(runtime, EVENT_ID).races[0].adjustments).toEqual([]);
+});
+
+it('does not carry an adjustment of a resail into the first attempt', async () => {
+  const { runtime, target } = await startMidRace();
+  abandonRace(target);
+  resailRace(target);
+  saveAdjustment(target, { competitorId: getCompetitorId('A'), code: 'DSQ', reason: 'Protest' });
+
+  undoLastAction(runtime, EVENT_ID);
+  undoLastAction(runtime, EVENT_ID);
+
+  expect(getScoresBySailId(getRegatta(runtime, EVENT_ID)).A).toBe('1');
 });

@@ -1,5 +1,6 @@
 import { deleteCompetitor } from '@/core/regatta/competitors';
 import { getChangedRaces } from '@/core/regatta/events';
+import { removeOrphanRecords } from '@/core/regatta/orphanRecords';
 import type { RaceRef, Regatta } from '@/types';
 
 import type { UndoStep } from './appState';
@@ -70,7 +71,7 @@ export function undoLastAction(runtime: Runtime, eventId: string): RaceRef | nul
   changeRegatta(runtime, eventId, ({ event, races }) => {
     const keptRaces = races.filter((race) => !step.changedRaceIds.includes(race.id));
     const restoredRaces = step.previousRaces.filter((race) => step.changedRaceIds.includes(race.id));
-    return { event, races: [...keptRaces, ...restoredRaces] };
+    return removeOrphanRecords({ event, races: [...keptRaces, ...restoredRaces] });
   });
   // A separate, later change: stored first, the deletion would take the competitor's finish with it.
   changeRegatta(runtime, eventId, (regatta) => step.addedCompetitorIds.reduce(deleteCompetitor, regatta));

@@ -31,7 +31,7 @@ const emailSchema = z.object({
   kind: z.literal('email'),
   recipients: z.array(z.string()),
   subject: z.string(),
-  /** Kept until the server accepts it, because a repeated request must have the same body. */
+  /** Set from the first attempt until the server accepts it, because a repeated request must have the same body. */
   html: z.string(),
   /** The server's ID, once it has accepted the email. */
   emailId: z.string().nullable(),
@@ -44,6 +44,8 @@ export const eventSharingSchema = z.object({
   eventId: idSchema,
   /** Null while the results are not on the site. */
   publicPage: z.object({ url: z.string(), tvUrl: z.string(), publishedAt: timestampSchema }).nullable(),
+  /** The event's last change as of the last upload attempt, answered or not. Null before it and after a take-down. */
+  uploadedChangeTime: timestampSchema.nullable(),
   keepUpToDate: z.boolean(),
   isFinal: z.boolean(),
 });

@@ -1,4 +1,4 @@
-import type { Adjustment, AdjustmentInput, ChangeContext, Entry, Race } from '@/types';
+import type { Adjustment, AdjustmentInput, ChangeContext, Entry, Race, ScoringCode } from '@/types';
 import { groupBy } from '@/utils/collections';
 
 import { getUnfinishedEntries } from './races';
@@ -15,6 +15,17 @@ export function removeAdjustments(race: Race, isMatch: (adjustment: Adjustment) 
     adjustment.removedAt === null && isMatch(adjustment) ? { ...adjustment, removedAt: now } : adjustment,
   );
   return { ...race, adjustments };
+}
+
+/** What happened at a boat's start. One of these corrects another, so it must not come back into force later. */
+const START_CODES: readonly ScoringCode[] = ['OCS', 'UFD', 'BFD', 'DNS', 'DNC'];
+
+/** Adds a code given at the line, with its meaning as the reason. */
+export function addLineCode(race: Race, competitorId: string, code: ScoringCode, context: ChangeContext): Race {
+  const isCorrected = (earlier: Adjustment): boolean =>
+    earlier.competitorId === competitorId && START_CODES.includes(code) && START_CODES.includes(earlier.code);
+  const input = { competitorId, code, reason: SCORING_CODES[code].meaning };
+  return addAdjustments(removeAdjustments(race, isCorrected, context.now), [input], context);
 }
 
 function isPenalty(adjustment: Adjustment): boolean {

@@ -32,10 +32,12 @@ export function getLastChangeTime({ event, races }: Regatta): number {
 
 /** Sets updatedAt on the parts of `next` that are not identical to those of `previous`. */
 export function stampChanges(previous: Regatta, next: Regatta, now: number): Regatta {
+  // Each change is later than the one before, also after the phone's clock was set back.
+  const updatedAt = Math.max(now, getLastChangeTime(previous) + 1);
   const unchangedRaces = new Set(previous.races);
   return {
-    event: next.event === previous.event ? next.event : { ...next.event, updatedAt: now },
-    races: next.races.map((race) => (unchangedRaces.has(race) ? race : { ...race, updatedAt: now })),
+    event: next.event === previous.event ? next.event : { ...next.event, updatedAt },
+    races: next.races.map((race) => (unchangedRaces.has(race) ? race : { ...race, updatedAt })),
   };
 }
 

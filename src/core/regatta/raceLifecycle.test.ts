@@ -1,6 +1,7 @@
 import { getCompetitorId } from '../../../dev/samples/buildRegatta';
 import { buildClasses, createContext, getRaceRef, getScoresBySailId } from '../../../dev/testing/coreSupport';
-import { getCodeLabels } from './adjustments';
+import { addLineCode, getCodeLabels } from './adjustments';
+import { beginCountdown } from './countdown';
 import {
   closeRace,
   findReinstatableAttempt,
@@ -9,7 +10,7 @@ import {
   resailRace,
   setStartTime,
 } from './raceLifecycle';
-import { getDefaultRace, getRace, updateRace } from './races';
+import { getDefaultRace, getFinishingRace, getHighestUsedRaceNumber, getRace, updateRace } from './races';
 
 const RACE = getRaceRef();
 const START_CODES = Object.entries({ A: 'OCS', B: 'UFD', C: 'BFD', D: 'ZFP' }).map(([sailId, code]) => ({
@@ -24,6 +25,28 @@ it('keeps only BFD and ZFP after a general recall', () => {
   const [race] = buildRaces({ finishOrder: [], startAt: 1, adjustments: START_CODES }).races;
 
   expect(listCodes(recallStart(race, 2))).toEqual(['BFD', 'ZFP']);
+});
+
+it('does not revive a BFD that was corrected to UFD before a general recall', () => {
+  const [race] = buildRaces({ finishOrder: [], startAt: 1, adjustments: [{ sailId: 'A', code: 'BFD' }] }).races;
+
+  expect(listCodes(recallStart(addLineCode(race, getCompetitorId('A'), 'UFD', createContext()), 2))).toEqual([]);
+});
+
+it('counts a recalled race as used while it has the history of a code', () => {
+  const regatta = updateRace(buildRaces({ finishOrder: [], startAt: 1, adjustments: [START_CODES[0]] }), RACE, (race) =>
+    recallStart(race, 2),
+  );
+
+  expect(getHighestUsedRaceNumber(regatta.races, RACE.classId)).toBe(1);
+});
+
+it('keeps finishing a race while the next one counts down', () => {
+  const regatta = updateRace(buildRaces({ finishOrder: ['A'], isOpen: true }), getRaceRef(2), (race) =>
+    beginCountdown(race, 'fiveMinute', 0),
+  );
+
+  expect(getFinishingRace(regatta.races, regatta.event.classes[0]).number).toBe(1);
 });
 
 it('marks only boats without a record as DNC on closing', () => {

@@ -93,7 +93,7 @@ function isRaceUsed(race: Race): boolean {
 
 /** Returns the highest race number that has any record, or 0. */
 export function getHighestUsedRaceNumber(races: readonly Race[], classId: string): number {
-  return getClassRaces(races, classId).findLast(isRaceUsed)?.number ?? 0;
+  return getClassRaces(races, classId).at(-1)?.number ?? 0;
 }
 
 /** Returns the class's open race, else the race with its lowest unused number, if it has one left. */
@@ -105,6 +105,12 @@ export function findNextRace(races: readonly Race[], boatClass: BoatClass): Race
 /** Returns the race that Register opens: the class's next race, else its last. */
 export function getDefaultRace(races: readonly Race[], boatClass: BoatClass): Race {
   return findNextRace(races, boatClass) ?? getRace(races, { classId: boatClass.id, number: boatClass.maxRaces });
+}
+
+/** Returns the race that a boat of the class is finishing now. A later race that is only counting down is passed over. */
+export function getFinishingRace(races: readonly Race[], boatClass: BoatClass): Race {
+  const startedRace = getClassRaces(races, boatClass.id).findLast((race) => isRaceInProgress(race) && !race.countdown);
+  return startedRace ?? getDefaultRace(races, boatClass);
 }
 
 /** Returns the entries that took part in `race`, or still can, and have no finish in it. */

@@ -23,7 +23,8 @@ export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactE
   const racingClassIds = regatta.races.filter(isRaceInProgress).map((race) => race.classId);
   const boatClass = selectedClass ?? classes.find(({ id }) => racingClassIds.includes(id)) ?? classes.at(0);
 
-  const isRacing = racingClassIds.length > 0;
+  // With the timer off, nothing marks a race as begun before its first finish.
+  const isRacing = racingClassIds.length > 0 || (tab === 'register' && !regatta.event.timerEnabled);
   useEffect(() => (isRacing ? device.keepScreenAwake() : undefined), [device, isRacing]);
 
   function renderTab(): ReactElement {
@@ -56,7 +57,7 @@ export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactE
   return (
     <ScreenFrame
       title={regatta.event.name}
-      onBack={navigation.goBack}
+      onBack={navigation.pop}
       headerActions={<ShareButton eventId={eventId} onPress={() => navigation.navigate('Share', { eventId })} />}
       tabs={<EventTabs value={tab} onChange={(newTab) => navigation.setParams({ tab: newTab })} />}
       extendsToBottomEdge

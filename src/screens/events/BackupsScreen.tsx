@@ -75,7 +75,7 @@ export function BackupsScreen({ navigation, route }: ScreenProps<'Backups'>): Re
       {selectedBackup && (
         <ConfirmDialog
           title={`Restore ${selectedBackup.regatta.event.name}?`}
-          message={`Changes made since ${formatDateTime(selectedBackup.savedAt)} are undone. What is on the phone now is backed up first.`}
+          message={`Changes made since ${formatDateTime(selectedBackup.savedAt)} are undone. What is on the phone now is backed up first. A results page that is kept up to date changes too.`}
           confirmLabel="Restore"
           onConfirm={() => restoreBackup(selectedBackup)}
           onDismiss={() => setSelectedBackup(null)}

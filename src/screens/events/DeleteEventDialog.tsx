@@ -2,34 +2,40 @@ import { type ReactElement, useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { SwitchRow } from '@/components/SwitchRow';
-import { isRaceScored } from '@/core/regatta/races';
 import { useAppState } from '@/hooks/useAppState';
 import { useRuntime } from '@/hooks/useRuntime';
 import { deleteEvent } from '@/store/actions/eventActions';
-import { selectMayBePublished } from '@/store/publishing/publicationRecords';
-import type { Regatta } from '@/types';
-import { formatCount } from '@/utils/text';
+import type { AppState } from '@/store/appState';
+import { selectMayBePublished, selectSiteRequest } from '@/store/publishing/publicationRecords';
 
 interface DeleteEventDialogProps {
-  regatta: Regatta;
+  eventId: string;
+  name: string;
+  /** What is lost besides the backups. */
+  contents: string;
   onDismiss: () => void;
 }
 
-export function DeleteEventDialog({ regatta: { event, races }, onDismiss }: DeleteEventDialogProps): ReactElement {
+/** An unreadable event has a token for the take-down only in its last upload. */
+function selectCanTakeDown(state: AppState, eventId: string): boolean {
+  const hasToken = eventId in state.regattasByEventId || selectSiteRequest(state, eventId) !== undefined;
+  return hasToken && selectMayBePublished(state, eventId);
+}
+
+export function DeleteEventDialog({ eventId, name, contents, onDismiss }: DeleteEventDialogProps): ReactElement {
   const runtime = useRuntime();
-  const mayBePublished = useAppState((state) => selectMayBePublished(state, event.id));
+  const canTakeDown = useAppState((state) => selectCanTakeDown(state, eventId));
   const [takeDownResults, setTakeDownResults] = useState(false);
-  const contents = `${formatCount(event.competitors.length, 'competitor')}, ${formatCount(races.filter(isRaceScored).length, 'race')}`;
   return (
     <ConfirmDialog
-      title={`Delete ${event.name}?`}
+      title={`Delete ${name}?`}
       message={`Its ${contents} and backups are deleted from this phone. This cannot be undone.`}
       confirmLabel="Delete"
       destructive
-      onConfirm={() => deleteEvent(runtime, event.id, { takeDownResults })}
+      onConfirm={() => deleteEvent(runtime, eventId, { takeDownResults })}
       onDismiss={onDismiss}
     >
-      {mayBePublished && (
+      {canTakeDown && (
         <SwitchRow
           title="Also take the results down"
           description="Otherwise the results page stays on the site for good."

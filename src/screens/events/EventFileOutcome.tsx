@@ -51,7 +51,8 @@ export function EventFileOutcome({ result, onOpenAnother, onDismiss }: EventFile
       items={[
         {
           title: 'Replace',
-          description: 'Use the file. This phone’s version is kept as a backup.',
+          description:
+            'Use the file, here and on a results page that is kept up to date. This phone’s version becomes a backup.',
           icon: 'file-replace-outline',
           onPress: () => replaceEvent(runtime, regatta),
         },

@@ -1,11 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
 import { MenuSheet } from '@/components/MenuSheet';
+import { isRaceScored } from '@/core/regatta/races';
 import { useRuntime } from '@/hooks/useRuntime';
 import { duplicateEvent, editEvent } from '@/store/actions/eventActions';
 import { exportEvent } from '@/store/actions/eventFileActions';
 import { reportFailure } from '@/store/toasts';
 import type { Regatta } from '@/types';
+import { formatCount } from '@/utils/text';
 
 import { DeleteEventDialog } from './DeleteEventDialog';
 import { EventNameSheet } from './EventNameSheet';
@@ -46,8 +48,11 @@ export function EventMenu({ regatta, onRestore, onDismiss }: EventMenuProps): Re
           onDismiss={onDismiss}
         />
       );
-    case 'delete':
-      return <DeleteEventDialog regatta={regatta} onDismiss={onDismiss} />;
+    case 'delete': {
+      const raceCount = regatta.races.filter(isRaceScored).length;
+      const contents = `${formatCount(regatta.event.competitors.length, 'competitor')}, ${formatCount(raceCount, 'race')}`;
+      return <DeleteEventDialog eventId={eventId} name={name} contents={contents} onDismiss={onDismiss} />;
+    }
     case 'menu':
       return (
         <MenuSheet

@@ -7,9 +7,11 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Notice } from '@/components/Notice';
 import { SurfaceCard } from '@/components/SurfaceCard';
 import { useRuntime } from '@/hooks/useRuntime';
-import { deleteEvent, openReadablePart } from '@/store/actions/eventActions';
+import { openReadablePart } from '@/store/actions/eventActions';
 import type { UnavailableEvent } from '@/store/appState';
 import { formatCount } from '@/utils/text';
+
+import { DeleteEventDialog } from './DeleteEventDialog';
 
 interface UnavailableEventCardProps {
   event: UnavailableEvent;
@@ -46,12 +48,10 @@ export function UnavailableEventCard({ event, onRestore }: UnavailableEventCardP
         />
       )}
       {dialog === 'delete' && (
-        <ConfirmDialog
-          title={`Delete ${name ?? 'this event'}?`}
-          message="All that is left of it on this phone is deleted, with its backups. This cannot be undone."
-          confirmLabel="Delete"
-          destructive
-          onConfirm={() => deleteEvent(runtime, eventId, { takeDownResults: false })}
+        <DeleteEventDialog
+          eventId={eventId}
+          name={name ?? 'this event'}
+          contents="remaining records"
           onDismiss={() => setDialog(null)}
         />
       )}

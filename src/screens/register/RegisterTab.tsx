@@ -5,9 +5,10 @@ import { ActionButton } from '@/components/ActionButton';
 import { BottomActionBar } from '@/components/BottomActionBar';
 import { MessagePanel } from '@/components/MessagePanel';
 import { useIsShortScreen } from '@/components/useIsShortScreen';
-import { getDefaultRace, getRace, isRaceClosed } from '@/core/regatta/races';
+import { getDefaultRace, getRace, isRaceClosed, isRaceInProgress } from '@/core/regatta/races';
 import { useAppState } from '@/hooks/useAppState';
 import { useRuntime } from '@/hooks/useRuntime';
+import { showToast } from '@/store/toasts';
 import { undoLastAction } from '@/store/undoHistory';
 import type { BoatClass, Regatta } from '@/types';
 import type { EventNavigation } from '@/types/navigation';
@@ -41,7 +42,12 @@ export function RegisterTab({ regatta, boatClass, raceNumber, navigation }: Regi
   const [sheet, setSheet] = useState<RegisterSheet | null>(null);
   const [isKeypadOpen, setIsKeypadOpen] = useState(false);
 
-  usePreventRemove(isKeypadOpen, () => setIsKeypadOpen(false));
+  // On Android a row swipe that starts at the screen's edge is the system's Back. The header's arrow sends POP instead.
+  usePreventRemove(isKeypadOpen || isRaceInProgress(race), ({ data: { action } }) => {
+    if (isKeypadOpen) setIsKeypadOpen(false);
+    else if (action.type === 'GO_BACK') showToast(runtime, 'A race is on. To leave, use the arrow at the top.');
+    else navigation.dispatch(action);
+  });
   // The default race changes when it is closed or abandoned. Selecting it keeps it on screen.
   useEffect(() => {
     if (raceNumber === null) navigation.setParams({ classId: race.classId, raceNumber: race.number });
@@ -49,18 +55,11 @@ export function RegisterTab({ regatta, boatClass, raceNumber, navigation }: Regi
 
   function undoAction(): void {
     const raceRef = undoLastAction(runtime, event.id);
-    if (raceRef?.classId === boatClass.id) navigation.setParams({ raceNumber: raceRef.number });
+    if (raceRef) navigation.setParams({ classId: raceRef.classId, raceNumber: raceRef.number });
   }
 
   if (isKeypadOpen) {
-    return (
-      <KeypadView
-        regatta={regatta}
-        selectedRace={race}
-        onUndo={canUndo ? undoAction : undefined}
-        onClose={() => setIsKeypadOpen(false)}
-      />
-    );
+    return <KeypadView regatta={regatta} selectedRace={race} onClose={() => setIsKeypadOpen(false)} />;
   }
   const hasBoats = register.entries.length > 0 || race.finishes.length > 0;
   return (

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import {
   advanceTime,
@@ -65,6 +66,16 @@ describe('the countdown', () => {
 
     expect(screen.getByLabelText('Countdown')).toBeOnTheScreen();
   });
+});
+
+it('stays in a running race when the system sends Back', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openRaces(ONE_FINISHER);
+  const [, handleBack] = addListener.mock.calls.at(-1);
+
+  await act(async () => handleBack());
+
+  expect(screen.getByText('A race is on. To leave, use the arrow at the top.')).toBeOnTheScreen();
 });
 
 describe('Close race', () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import * as appText from '@/components/AppText';
 import * as raceScoring from '@/core/scoring/scoreRace';
@@ -65,9 +66,9 @@ describe('the grid', () => {
 
   it('records eight taps in order, with no render between them', async () => {
     await openGrid(...'123456789');
-    const tiles = [...'83517264'].map((sailId) => screen.getByLabelText(`${sailId}, Helm ${sailId}`));
+    const taps = [...'83517264'].map((sailId) => getByGestureTestId(`tap ${sailId}, Helm ${sailId}`));
 
-    await act(async () => tiles.forEach((tile) => fireEvent.press(tile)));
+    await act(async () => taps.forEach((tap) => fireGestureHandler(tap)));
 
     expect(await readFinishedList()).toEqual(['1st 8', '2nd 3', '3rd 5', '4th 1', '5th 7', '6th 2', '7th 6', '8th 4']);
   });
@@ -135,6 +136,23 @@ describe('the keypad', () => {
     await pressControls(/^GBR 6417/, '6', '4');
 
     expect(readMatches()).toEqual(['GBR 6417, Optimist, finished 1st']);
+  });
+
+  it('holds the place in the open race when the selected race is closed', async () => {
+    await typeSeventeen();
+    await pressControls('Close the keypad', 'Close race', 'Close race 1');
+
+    await pressControls('Keypad', 'Not on the list', 'Close the keypad', 'Switch to Optimist');
+
+    expect(await readFinishedList()).toEqual(['1st ?']);
+  });
+
+  it('undoes the finish that it shows', async () => {
+    await typeSeventeen();
+
+    await pressControls(/^GBR 6417/, 'Undo');
+
+    expect(screen.getByText('1st · NED 2300 · ILCA 6')).toBeOnTheScreen();
   });
 
   it('holds a place with the typed digits for a boat that is not on the list', async () => {

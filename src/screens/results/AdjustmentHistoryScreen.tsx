@@ -11,6 +11,7 @@ import { SurfaceCard } from '@/components/SurfaceCard';
 import { Touchable } from '@/components/Touchable';
 import { VirtualList } from '@/components/VirtualList';
 import { type AdjustmentRecord, getAdjustmentHistory } from '@/core/regatta/adjustmentHistory';
+import { getRace } from '@/core/regatta/races';
 import { describeAdjustment } from '@/core/scoring/scoringCodes';
 import { useRegatta } from '@/hooks/useAppState';
 import { SCREEN_MARGIN } from '@/theme';
@@ -35,6 +36,8 @@ export function AdjustmentHistoryScreen({ navigation, route }: ScreenProps<'Adju
     const { adjustment, boatClass, race, entry, status } = record;
     return (
       <Touchable
+        // Adjust applies to a race's latest attempt, so an attempt that was resailed is read-only.
+        disabled={race !== getRace(regatta.races, race)}
         onPress={() =>
           setAdjustedScore({ classId: boatClass.id, number: race.number, competitorId: entry.competitorId })
         }

@@ -44,7 +44,7 @@ export function ResultsSiteSettings(): ReactElement {
       <TextSettingRow
         icon="web"
         title="Results site address"
-        hint="Ask whoever runs your club’s Fleetline server."
+        hint="The https:// address of your club’s Fleetline server."
         placeholder="https://"
         value={siteUrl}
         schema={resultsSiteUrlSchema}

@@ -83,7 +83,7 @@ export function FileRows({ regatta }: FileRowsProps): ReactElement {
           ]}
         >
           <ChoiceChips
-            label="Paper size"
+            label="Paper size of the PDF"
             choices={PAPER_CHOICES}
             value={paperSize}
             onChange={(value) => updateSettings(runtime, { paperSize: value })}

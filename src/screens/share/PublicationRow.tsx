@@ -9,8 +9,7 @@ import { StatusTag } from '@/components/StatusTag';
 import { useRuntime } from '@/hooks/useRuntime';
 import { isAwaitingDelivery } from '@/store/publishing/attemptPublication';
 import { OTHER_DEVICE_CODE } from '@/store/publishing/failureMessages';
-import { removePublication } from '@/store/publishing/publicationRecords';
-import { retryPublication } from '@/store/publishing/queuePublications';
+import { cancelPublication, retryPublication } from '@/store/publishing/queuePublications';
 import type { Publication } from '@/types';
 import { formatCount, formatList } from '@/utils/text';
 import { formatDateTime } from '@/utils/time';
@@ -67,7 +66,7 @@ export function PublicationRow({ publication }: PublicationRowProps): ReactEleme
           <IconAction
             icon="close"
             label={`${canCancel ? 'Cancel' : 'Dismiss'}: ${title}`}
-            onPress={() => removePublication(runtime, id)}
+            onPress={() => cancelPublication(runtime, publication)}
           />
         </View>
       )}

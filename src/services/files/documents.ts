@@ -42,7 +42,7 @@ export const documents: DocumentServices = {
   },
 
   async sharePdf(fileName, html, paperSize) {
-    const { uri } = await printToFileAsync({ html, ...PAGE_SIZES[paperSize], margins: PAGE_MARGINS });
+    const { uri } = await printToFileAsync({ html, ...PAGE_SIZES[paperSize], margins: PAGE_MARGINS, textZoom: 100 });
     const file = new File(Paths.cache, fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareFile(file, 'application/pdf');

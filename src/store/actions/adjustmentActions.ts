@@ -1,16 +1,16 @@
-import { addAdjustments, removeAdjustments } from '@/core/regatta/adjustments';
-import { updateRace } from '@/core/regatta/races';
-import { getDisplayCode, SCORING_CODES } from '@/core/scoring/scoringCodes';
+import { addAdjustments, addLineCode, removeAdjustments } from '@/core/regatta/adjustments';
+import { getRace, updateRace } from '@/core/regatta/races';
+import { getDisplayCode } from '@/core/scoring/scoringCodes';
 import type { Adjustment, AdjustmentInput, ScoringCode } from '@/types';
 
+import { getRegatta } from '../regattas';
 import { createChangeContext } from '../runtime';
 import { applyPermanentChange } from '../undoHistory';
 import { applyRaceAction, describeBoat, type RaceTarget } from './raceTarget';
 
-/** Records a code from Register, with its meaning as the reason. */
 export function recordLineCode(target: RaceTarget, competitorId: string, code: ScoringCode): void {
   applyRaceAction(target, `${code} for ${describeBoat(target, competitorId)}`, (race, context) =>
-    addAdjustments(race, [{ competitorId, code, reason: SCORING_CODES[code].meaning }], context),
+    addLineCode(race, competitorId, code, context),
   );
 }
 
@@ -25,8 +25,11 @@ export function clearLineCode(target: RaceTarget, adjustment: Adjustment): void 
 export function saveAdjustment(target: RaceTarget, input: AdjustmentInput): void {
   const { now, createId } = createChangeContext(target.runtime);
   const adjustmentId = createId();
+  const { attempt } = getRace(getRegatta(target.runtime, target.eventId).races, target);
   applyPermanentChange(target.runtime, target.eventId, (regatta) =>
-    updateRace(regatta, target, (race) => addAdjustments(race, [input], { now, createId: () => adjustmentId })),
+    updateRace(regatta, target, (race) =>
+      race.attempt === attempt ? addAdjustments(race, [input], { now, createId: () => adjustmentId }) : race,
+    ),
   );
 }
 

@@ -13,6 +13,7 @@ import { queueTakeDown } from '../publishing/queuePublications';
 import { changeRegatta, getRegatta, putRegatta, removeRegatta } from '../regattas';
 import { createChangeContext, type Runtime } from '../runtime';
 import { reportFailure } from '../toasts';
+import { clearUndoHistory } from '../undoHistory';
 
 export function createEvent(runtime: Runtime, name: string): void {
   const { timerEnabled, uploadFileName } = runtime.store.getState().settings;
@@ -22,6 +23,7 @@ export function createEvent(runtime: Runtime, name: string): void {
 
 export function editEvent(runtime: Runtime, eventId: string, details: Partial<EventDetails>): void {
   changeRegatta(runtime, eventId, (regatta) => updateEventDetails(regatta, details));
+  if (details.timerEnabled === false) clearUndoHistory(runtime, eventId);
 }
 
 /** Copies an event's classes and competitors, without its races, under `name`. */

@@ -12,6 +12,7 @@ import type { Regatta } from '@/types';
 
 import { backUpRegatta } from '../backups/automaticBackups';
 import { readBackups } from '../backups/backupFiles';
+import { selectSiteRequest, updateSharing } from '../publishing/publicationRecords';
 import { ensurePublishToken } from '../publishing/queuePublications';
 import { findRegatta, findUnavailableEvent, getRegatta, putRegatta } from '../regattas';
 import { createChangeContext, type Runtime } from '../runtime';
@@ -62,13 +63,18 @@ export function keepBothEvents(runtime: Runtime, regatta: Regatta): void {
   putRegatta(runtime, copyRegatta(regatta, runtime.services.device.createUuid(), createChangeContext(runtime)));
 }
 
-async function findBackedUpToken({ services }: Runtime, eventId: string): Promise<string | null> {
+async function findLostEventToken({ services, store }: Runtime, eventId: string): Promise<string | null> {
   const backups = await readBackups(services.backupFiles, eventId);
-  return backups.map(({ regatta }) => regatta.event.publishToken).find(Boolean) ?? null;
+  return (
+    backups.map(({ regatta }) => regatta.event.publishToken).find(Boolean) ??
+    selectSiteRequest(store.getState(), eventId)?.token ??
+    null
+  );
 }
 
 /**
  * Replaces the event that has the ID of `regatta`, from a file or a backup, and keeps its publish token.
+ * Its results become provisional.
  * Resolves to false, and changes nothing, when the current version cannot be backed up first.
  */
 export async function replaceEvent(runtime: Runtime, regatta: Regatta): Promise<boolean> {
@@ -76,7 +82,8 @@ export async function replaceEvent(runtime: Runtime, regatta: Regatta): Promise<
   const current = findRegatta(runtime, eventId) ?? findUnavailableEvent(runtime, eventId)?.readablePart;
   try {
     if (current) await backUpRegatta(runtime, current);
-    const knownToken = current ? current.event.publishToken : await findBackedUpToken(runtime, eventId);
+    const knownToken = current ? current.event.publishToken : await findLostEventToken(runtime, eventId);
+    updateSharing(runtime, eventId, { isFinal: false });
     putRegatta(runtime, updateEvent(regatta, { publishToken: regatta.event.publishToken ?? knownToken }));
     return true;
   } catch {

@@ -2,7 +2,9 @@ import { addCompetitors, type CompetitorInput, createCompetitor } from '@/core/r
 import * as finishes from '@/core/regatta/finishes';
 import * as finishOrder from '@/core/regatta/finishOrder';
 import { getRace } from '@/core/regatta/races';
-import type { Competitor, Finish } from '@/types';
+import * as unidentified from '@/core/regatta/unidentifiedFinishes';
+import type { Finish, ScoreRef } from '@/types';
+import { getById } from '@/utils/collections';
 import { formatOrdinal } from '@/utils/text';
 
 import { getRegatta } from '../regattas';
@@ -40,15 +42,26 @@ export function toggleDeadHeat(target: RaceTarget, finish: Finish): void {
   applyRaceAction(target, description, (race) => finishOrder.setDeadHeat(race, finish.id, isTied));
 }
 
-export function identifyFinish(target: RaceTarget, finish: Finish, competitor: Competitor): void {
-  applyRegisterAction(target, `identifying ${competitor.sailId}`, (regatta) =>
-    finishes.identifyFinish(regatta, target, finish.id, competitor.id),
+export function identifyFinish(target: RaceTarget, finish: Finish, identity: ScoreRef): void {
+  const sailId = describeBoat({ ...target, classId: identity.classId }, identity.competitorId);
+  applyRegisterAction(target, `identifying ${sailId}`, (regatta) =>
+    unidentified.identifyFinish(regatta, target, finish.id, identity),
   );
 }
 
 export function identifyAsNewCompetitor(target: RaceTarget, finish: Finish, input: CompetitorInput): void {
   applyRegisterAction(target, `entering ${input.sailId}`, (regatta, context) => {
+    const { event, races } = regatta;
     const competitor = createCompetitor(input, context);
-    return finishes.identifyFinish(addCompetitors(regatta, [competitor]), target, finish.id, competitor.id);
+    const withCompetitor = addCompetitors(regatta, [competitor]);
+    const race = unidentified
+      .listRacesAtCrossing(races, getRace(races, target), finish.id, getById(event.classes, input.classId))
+      .at(0);
+    if (!race) return withCompetitor;
+    return unidentified.identifyFinish(withCompetitor, target, finish.id, {
+      classId: race.classId,
+      number: race.number,
+      competitorId: competitor.id,
+    });
   });
 }

@@ -1,11 +1,13 @@
 import type { Publication } from '@/types';
 
+import { PUBLICATION_KEY_PREFIX } from '../persistence/records';
 import { findRegatta } from '../regattas';
 import type { Runtime } from '../runtime';
 import { showErrorToast } from '../toasts';
 import { describeFailure, OTHER_DEVICE_CODE } from './failureMessages';
 import { removePublication, savePublication } from './publicationRecords';
 import { retryPublication } from './queuePublications';
+import { renderCurrentScoreboard } from './scoreboard';
 import { sendPublication } from './sendPublication';
 
 /** The delay before each retry. A publication fails when they are used up. */
@@ -48,12 +50,23 @@ function announceFailure(runtime: Runtime, { id, kind, failure }: Publication): 
   );
 }
 
+/** An email gets its body just before its first attempt, so it has the corrections made while the phone was offline. */
+function addEmailBody(runtime: Runtime, publication: Publication): Publication {
+  if (publication.kind !== 'email' || publication.html !== '' || publication.emailId !== null) return publication;
+  const email = { ...publication, html: renderCurrentScoreboard(runtime, publication.eventId, 'screen') };
+  savePublication(runtime, email);
+  return email;
+}
+
 /** Attempts a pending publication and stores the outcome, which it returns. */
-export async function attemptPublication(runtime: Runtime, publication: Publication): Promise<Publication> {
+export async function attemptPublication(runtime: Runtime, pending: Publication): Promise<Publication> {
+  const publication = addEmailBody(runtime, pending);
   const isStillQueued = (): boolean => runtime.store.getState().publications.includes(publication);
-  // The server binds the event to the first token that it sees, so the token must be stored before it is sent.
-  const unsavedEventIds = await runtime.writeQueue.flush();
-  if (unsavedEventIds.has(publication.eventId) || !isStillQueued()) return publication;
+  // The server remembers the first token and email body that it sees, so both are stored before they are sent.
+  const unsavedGroupIds = await runtime.writeQueue.flush();
+  const isUnsaved =
+    unsavedGroupIds.has(publication.eventId) || unsavedGroupIds.has(PUBLICATION_KEY_PREFIX + publication.id);
+  if (isUnsaved || !isStillQueued()) return publication;
 
   const outcome = await sendPublication(runtime, publication).catch((error: unknown) => {
     const usesAttempt = runtime.store.getState().isOnline && !isAwaitingDelivery(publication);

@@ -1,11 +1,11 @@
-import { getChangedRaces } from '@/core/regatta/events';
+import { getChangedRaces, getLastChangeTime } from '@/core/regatta/events';
 import { isRaceClosed, isRaceOpen } from '@/core/regatta/races';
 import type { Unsubscribe } from '@/services/appServices';
 import type { Regatta } from '@/types';
 
 import { subscribeToRegattaChanges } from '../regattas';
 import type { Runtime } from '../runtime';
-import { selectMayBePublished, selectSharing, updateSharing } from './publicationRecords';
+import { selectMayBePublished, selectSharing, selectSiteRequest, updateSharing } from './publicationRecords';
 import { queueUpload } from './queuePublications';
 
 function uploadIfKeptUpToDate(runtime: Runtime, eventId: string): void {
@@ -35,7 +35,17 @@ function handleRegattaChange(runtime: Runtime, previous: Regatta, next: Regatta)
   }
 }
 
+/** A change is stored before the upload that it causes, so the app can have stopped between the two. */
+function queueMissedUploads(runtime: Runtime): void {
+  const state = runtime.store.getState();
+  for (const [eventId, regatta] of Object.entries(state.regattasByEventId)) {
+    const isOutdated = selectSharing(state, eventId).uploadedChangeTime !== getLastChangeTime(regatta);
+    if (isOutdated && selectSiteRequest(state, eventId)?.status === 'sent') uploadIfKeptUpToDate(runtime, eventId);
+  }
+}
+
 /** Uploads a published event again after each change to its setup or to a closed or abandoned race. */
 export function startAutomaticUploads(runtime: Runtime): Unsubscribe {
+  queueMissedUploads(runtime);
   return subscribeToRegattaChanges(runtime, (previous, next) => handleRegattaChange(runtime, previous, next));
 }

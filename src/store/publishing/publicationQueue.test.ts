@@ -2,10 +2,13 @@ import { getCompetitorId } from '../../../dev/samples/buildRegatta';
 import { EVENT_ID, startPhoneWithEvent } from '../../../dev/testing/storeSupport';
 import { saveAdjustment } from '../actions/adjustmentActions';
 import { deleteEvent } from '../actions/eventActions';
+import { replaceEvent } from '../actions/eventFileActions';
 import { recordFinish } from '../actions/finishActions';
 import { closeRace, startRace } from '../actions/raceActions';
+import { getRegatta } from '../regattas';
 import { setKeepUpToDate, setResultsFinal } from './automaticUploads';
-import { queueEmail, queueTakeDown, queueUpload, retryPublication } from './queuePublications';
+import { selectMayBePublished } from './publicationRecords';
+import { cancelPublication, queueEmail, queueTakeDown, queueUpload, retryPublication } from './queuePublications';
 
 const ALL_RETRIES_MS = 185_000;
 const EMAIL = { recipients: ['office@club.example', 'jury@club.example'], subject: 'Results' };
@@ -168,6 +171,38 @@ describe('automatic uploads', () => {
     ]);
   });
 
+  it('publish a restored version as provisional', async () => {
+    const backup = structuredClone(getRegatta(phone.runtime, EVENT_ID));
+    setResultsFinal(phone.runtime, EVENT_ID, true);
+    await uploadResults();
+
+    await replaceEvent(phone.runtime, backup);
+    await advanceTime();
+
+    expect(phone.publishApi.uploads.at(-1).html).toContain('Provisional');
+  });
+
+  it('catch up at launch with a correction whose upload was never stored', async () => {
+    await uploadResults();
+    phone.storage.failingKeyPattern = /^publication/;
+    saveAdjustment(phone.target, DISQUALIFICATION);
+    phone = await phone.restartApp();
+
+    phone.storage.failingKeyPattern = null;
+    await advanceTime(5_000);
+
+    expect(phone.publishApi.uploads.at(-1).html).toContain('DSQ');
+  });
+
+  it('do not repeat an up-to-date upload at launch', async () => {
+    await uploadResults();
+
+    phone = await phone.restartApp();
+    await advanceTime();
+
+    expect(phone.publishApi.uploads).toHaveLength(1);
+  });
+
   it.each([
     ['they are turned off', () => setKeepUpToDate(phone.runtime, EVENT_ID, false)],
     ['a take-down', () => queueTakeDown(phone.runtime, EVENT_ID)],
@@ -183,6 +218,26 @@ describe('automatic uploads', () => {
 });
 
 describe('a take-down', () => {
+  it('stays on offer after an unanswered first upload is cancelled', async () => {
+    phone.publishApi.outcome = 'timeOut';
+    await uploadResults();
+
+    cancelPublication(phone.runtime, getPublications()[0]);
+
+    expect(selectMayBePublished(phone.runtime.store.getState(), EVENT_ID)).toBe(true);
+  });
+
+  it('of a damaged event uses the token of its last upload', async () => {
+    await uploadResults();
+    phone.storage.valuesByKey.set(`event/${EVENT_ID}`, '{');
+    phone = await phone.restartApp();
+
+    deleteEvent(phone.runtime, EVENT_ID, { takeDownResults: true });
+    await advanceTime();
+
+    expect(phone.publishApi.takeDowns).toMatchObject([{ token: phone.publishApi.uploads[0].token }]);
+  });
+
   it('cancels a waiting upload', async () => {
     phone.device.setOnline(false);
     await uploadResults();
@@ -208,6 +263,17 @@ describe('a take-down', () => {
 });
 
 describe('an email', () => {
+  it('has the corrections made while it waited offline', async () => {
+    phone.device.setOnline(false);
+    queueEmail(phone.runtime, EVENT_ID, EMAIL);
+    saveAdjustment(phone.target, DISQUALIFICATION);
+
+    phone.device.setOnline(true);
+    await advanceTime();
+
+    expect(phone.publishApi.emails[0].html).toContain('DSQ');
+  });
+
   it('is repeated with the same key and body, also after a correction and Retry', async () => {
     phone.publishApi.outcome = 'timeOut';
     queueEmail(phone.runtime, EVENT_ID, EMAIL);

@@ -7,7 +7,12 @@ import { removeRecord, saveRecord } from '../persistence/singleRecords';
 import type { Runtime } from '../runtime';
 
 const MAX_SETTLED_PUBLICATIONS_PER_EVENT = 20;
-const DEFAULT_SHARING: Omit<EventSharing, 'eventId'> = { publicPage: null, keepUpToDate: true, isFinal: false };
+const DEFAULT_SHARING: Omit<EventSharing, 'eventId'> = {
+  publicPage: null,
+  uploadedChangeTime: null,
+  keepUpToDate: true,
+  isFinal: false,
+};
 
 export function selectSharing(state: AppState, eventId: string): Omit<EventSharing, 'eventId'> {
   return state.sharingByEventId[eventId] ?? DEFAULT_SHARING;
@@ -25,7 +30,7 @@ export function selectSiteRequest(state: AppState, eventId: string): Publication
 /** True also for an upload without an answer, which the server may have accepted. */
 export function selectMayBePublished(state: AppState, eventId: string): boolean {
   const siteRequest = selectSiteRequest(state, eventId);
-  return siteRequest ? siteRequest.kind === 'upload' : selectSharing(state, eventId).publicPage !== null;
+  return siteRequest ? siteRequest.kind === 'upload' : selectSharing(state, eventId).uploadedChangeTime !== null;
 }
 
 export function updateSharing(runtime: Runtime, eventId: string, changes: Partial<EventSharing>): void {

@@ -15,7 +15,7 @@ export function startPublicationSender(runtime: Runtime): Unsubscribe {
   let isStopped = false;
 
   function isSendable(publication: Publication): boolean {
-    const hasContent = publication.kind !== 'upload' || findRegatta(runtime, publication.eventId) !== undefined;
+    const hasContent = publication.kind === 'takeDown' || findRegatta(runtime, publication.eventId) !== undefined;
     return publication.status === 'pending' && !backoffTimers.has(publication) && hasContent;
   }
 

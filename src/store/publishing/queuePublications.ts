@@ -2,14 +2,14 @@ import { updateEvent } from '@/core/regatta/events';
 import type { EmailInput } from '@/core/reports/shareValidation';
 import type { Publication } from '@/types';
 
-import { changeRegatta, getRegatta } from '../regattas';
+import { changeRegatta, findRegatta, getRegatta } from '../regattas';
 import type { Runtime } from '../runtime';
 import { showErrorToast } from '../toasts';
 import { OTHER_DEVICE_CODE } from './failureMessages';
 import {
   removePublication,
   savePublication,
-  selectMayBePublished,
+  selectSharing,
   selectSiteRequest,
   updateSharing,
 } from './publicationRecords';
@@ -27,11 +27,13 @@ export function ensurePublishToken(runtime: Runtime, eventId: string): string {
   return publishToken;
 }
 
+/** For an event that cannot be read, the name and token come from its last upload. */
 function createPendingFields(runtime: Runtime, eventId: string): Omit<Publication, 'kind' | 'id'> {
+  const lastUpload = findRegatta(runtime, eventId) ? undefined : selectSiteRequest(runtime.store.getState(), eventId);
   return {
     eventId,
-    eventName: getRegatta(runtime, eventId).event.name,
-    token: ensurePublishToken(runtime, eventId),
+    eventName: lastUpload?.eventName ?? getRegatta(runtime, eventId).event.name,
+    token: lastUpload?.token ?? ensurePublishToken(runtime, eventId),
     status: 'pending',
     createdAt: Date.now(),
     publishedAt: null,
@@ -48,7 +50,7 @@ function getSiteRequestId(eventId: string): string {
 export function queueUpload(runtime: Runtime, eventId: string): void {
   const state = runtime.store.getState();
   const previous = selectSiteRequest(state, eventId);
-  const isFirstUpload = !selectMayBePublished(state, eventId);
+  const isFirstUpload = previous ? previous.kind === 'takeDown' : !selectSharing(state, eventId).publicPage;
   const overwrite = previous?.kind === 'upload' && previous.status === 'pending' && previous.overwrite;
   const fileName = getRegatta(runtime, eventId).event.uploadFileName;
   savePublication(runtime, {
@@ -77,7 +79,7 @@ export function queueEmail(runtime: Runtime, eventId: string, { recipients, subj
     showErrorToast(runtime, 'This scoreboard is too large for email. Upload it and send the link instead.');
     return false;
   }
-  const email = { kind: 'email' as const, recipients, subject, html, emailId: null, failedRecipients: [] };
+  const email = { kind: 'email' as const, recipients, subject, html: '', emailId: null, failedRecipients: [] };
   savePublication(runtime, {
     ...createPendingFields(runtime, eventId),
     id: runtime.services.device.createUuid(),
@@ -106,4 +108,11 @@ export function retryPublication(runtime: Runtime, publicationId: string): void 
   const retry: Publication = { ...publication, status: 'pending', retryCount: 0, failure: null };
   if (retry.kind === 'upload' && publication.failure?.code === OTHER_DEVICE_CODE) retry.overwrite = true;
   savePublication(runtime, retry);
+}
+
+/** Cancelling an event's first upload also stops the automatic ones that would follow it. */
+export function cancelPublication(runtime: Runtime, { id, kind, eventId }: Publication): void {
+  removePublication(runtime, id);
+  const hasPublicPage = selectSharing(runtime.store.getState(), eventId).publicPage !== null;
+  if (kind === 'upload' && !hasPublicPage) updateSharing(runtime, eventId, { keepUpToDate: false });
 }

@@ -17,6 +17,8 @@ export async function testConnection(runtime: Runtime): Promise<ConnectionTestRe
     const capabilities = emailEnabled ? 'Uploads and email work.' : 'Uploads work; this site does not send email.';
     return { isConnected: true, message: `Connected. ${capabilities}` };
   } catch (error) {
-    return { isConnected: false, message: `Not connected: ${describeFailure(error).message}.` };
+    // Release builds refuse plain HTTP, which looks the same as a site that is down.
+    const hint = getResultsSiteUrl(runtime).startsWith('http:') ? ' Most phones need an https:// address.' : '';
+    return { isConnected: false, message: `Not connected: ${describeFailure(error).message}.${hint}` };
   }
 }

@@ -1,5 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 
+import { getLastChangeTime } from '@/core/regatta/events';
 import { type EventEndpoint, PublishError, type RequestOrder } from '@/services/publishing/publishApi';
 import type { EmailPublication, EventSharing, Publication, UploadPublication } from '@/types';
 
@@ -34,24 +35,28 @@ async function sendInOrder<Result>(runtime: Runtime, send: (order: RequestOrder)
   }
 }
 
-function setPublicPage(runtime: Runtime, eventId: string, publicPage: EventSharing['publicPage']): void {
-  if (findRegatta(runtime, eventId)) updateSharing(runtime, eventId, { publicPage });
+function updateSharingUnlessDeleted(runtime: Runtime, eventId: string, changes: Partial<EventSharing>): void {
+  if (findRegatta(runtime, eventId)) updateSharing(runtime, eventId, changes);
 }
 
 async function sendUpload(runtime: Runtime, endpoint: EventEndpoint, upload: UploadPublication): Promise<Publication> {
-  const fileName = getRegatta(runtime, upload.eventId).event.uploadFileName;
+  const regatta = getRegatta(runtime, upload.eventId);
+  const fileName = regatta.event.uploadFileName;
   const html = renderCurrentScoreboard(runtime, upload.eventId, 'screen');
+  updateSharing(runtime, upload.eventId, { uploadedChangeTime: getLastChangeTime(regatta) });
   const receipt = await sendInOrder(runtime, (order) =>
     runtime.services.publishApi.putPublication(endpoint, { ...order, fileName, html, overwrite: upload.overwrite }),
   );
   const publishedAt = parseISO(receipt.publishedAt).getTime();
-  setPublicPage(runtime, upload.eventId, { url: receipt.url, tvUrl: receipt.tvUrl, publishedAt });
+  updateSharingUnlessDeleted(runtime, upload.eventId, {
+    publicPage: { url: receipt.url, tvUrl: receipt.tvUrl, publishedAt },
+  });
   return { ...upload, status: 'sent', fileName, publishedAt };
 }
 
 async function sendTakeDown(runtime: Runtime, endpoint: EventEndpoint, takeDown: Publication): Promise<Publication> {
   await sendInOrder(runtime, (order) => runtime.services.publishApi.deletePublication(endpoint, order));
-  setPublicPage(runtime, takeDown.eventId, null);
+  updateSharingUnlessDeleted(runtime, takeDown.eventId, { publicPage: null, uploadedChangeTime: null });
   return { ...takeDown, status: 'sent', publishedAt: Date.now() };
 }
 

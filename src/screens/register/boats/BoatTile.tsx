@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { layout } from '@/components/layoutStyles';
-import { Touchable } from '@/components/Touchable';
+import { MultiTouchButton } from '@/components/MultiTouchButton';
 import { type ColorName, createThemedStyles, usePalette } from '@/theme';
 import { formatOrdinal } from '@/utils/text';
 
@@ -40,10 +40,8 @@ export const BoatTile = memo(function BoatTile({
   const needsSmallerText = place ? code !== undefined : label.length > MAX_SINGLE_LINE_LENGTH;
 
   return (
-    <Touchable
-      aria-label={[entry.sailId, entry.name, place && formatOrdinal(place), code].filter(Boolean).join(', ')}
-      accessibilityActions={[{ name: 'options', label: 'Codes and corrections' }]}
-      onAccessibilityAction={() => onOpenOptions(entry.competitorId)}
+    <MultiTouchButton
+      label={[entry.sailId, entry.name, place && formatOrdinal(place), code].filter(Boolean).join(', ')}
       onPress={() => onFinish(entry.competitorId)}
       onLongPress={() => onOpenOptions(entry.competitorId)}
       style={styles.touchTarget}
@@ -64,14 +62,14 @@ export const BoatTile = memo(function BoatTile({
           {largeText}
         </AppText>
       </View>
-    </Touchable>
+    </MultiTouchButton>
   );
 });
 
 const useStyles = createThemedStyles((palette) => ({
   touchTarget: { padding: 2 },
   tile: {
-    height: 48,
+    height: 46,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 10,

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
-import { Touchable } from '@/components/Touchable';
+import { MultiTouchButton } from '@/components/MultiTouchButton';
 import { useIsShortScreen } from '@/components/useIsShortScreen';
 import { CONTROL_RADIUS, createThemedStyles, TOUCH_TARGET } from '@/theme';
 
@@ -18,9 +18,9 @@ export function DigitKeys({ onDigit, onDelete, onClose }: DigitKeysProps): React
   const height = useIsShortScreen() ? TOUCH_TARGET : 64;
 
   const renderKey = (label: string, onPress: () => void, content: ReactNode): ReactElement => (
-    <Touchable key={label} aria-label={label} onPress={onPress} style={[styles.touchTarget, { height }]}>
+    <MultiTouchButton key={label} label={label} onPress={onPress} style={[styles.touchTarget, { height }]}>
       <View style={styles.key}>{content}</View>
-    </Touchable>
+    </MultiTouchButton>
   );
   const renderDigitKey = (digit: string): ReactElement =>
     renderKey(

@@ -8,33 +8,28 @@ import { layout } from '@/components/layoutStyles';
 import { useIsShortScreen } from '@/components/useIsShortScreen';
 import { getEntriesInSailOrder } from '@/core/regatta/entries';
 import type { Finisher } from '@/core/regatta/finishes';
-import { getDefaultRace, isRaceClosed, isRaceOpen } from '@/core/regatta/races';
+import { getFinishingRace, isRaceClosed, isRaceOpen } from '@/core/regatta/races';
 import { useRuntime } from '@/hooks/useRuntime';
-import { recordFinish } from '@/store/actions/finishActions';
+import { recordFinish, removeFinish } from '@/store/actions/finishActions';
+import type { RaceTarget } from '@/store/actions/raceTarget';
 import { createThemedStyles, SCREEN_MARGIN } from '@/theme';
 import type { Race, Regatta } from '@/types';
 
 import { DigitKeys } from './DigitKeys';
 import { KeypadMatches } from './KeypadMatches';
-import { findKeypadMatches, findLatestFinisher, type KeypadClass } from './keypadModel';
+import { chooseRaceForUnlistedBoat, findKeypadMatches, findLatestFinisher, type KeypadClass } from './keypadModel';
 import { LatestFinishNotice } from '../boats/LatestFinishNotice';
 import { UnlistedBoatButton } from '../boats/UnlistedBoatButton';
 
 interface KeypadViewProps {
   regatta: Regatta;
   selectedRace: Race;
-  onUndo: (() => void) | undefined;
   onClose: () => void;
 }
 
 const MAX_DIGIT_COUNT = 7;
 
-export function KeypadView({
-  regatta: { event, races },
-  selectedRace,
-  onUndo,
-  onClose,
-}: KeypadViewProps): ReactElement {
+export function KeypadView({ regatta: { event, races }, selectedRace, onClose }: KeypadViewProps): ReactElement {
   const styles = useStyles();
   const runtime = useRuntime();
   const insets = useSafeAreaInsets();
@@ -49,17 +44,20 @@ export function KeypadView({
   const keypadClasses = classEntries
     .map((item) => ({
       ...item,
-      race: item.boatClass.id === selectedRace.classId ? selectedRace : getDefaultRace(races, item.boatClass),
+      race: item.boatClass.id === selectedRace.classId ? selectedRace : getFinishingRace(races, item.boatClass),
     }))
     .filter(({ race }) => !race.isAbandoned);
+  const isSelectedRaceOver = isRaceClosed(selectedRace) && keypadClasses.some(({ race }) => isRaceOpen(race));
   const isSwitchedOn = ({ race }: KeypadClass): boolean =>
-    switchesByClassId[race.classId] ?? (race === selectedRace || isRaceOpen(race));
+    switchesByClassId[race.classId] ?? (isRaceOpen(race) || (race === selectedRace && !isSelectedRaceOver));
   const activeClasses = keypadClasses.filter(isSwitchedOn);
-  const unlistedBoatClass = activeClasses.find(({ race }) => race === selectedRace) ?? activeClasses.at(0);
+  const unlistedBoatRace = chooseRaceForUnlistedBoat(activeClasses, selectedRace);
   const latest = findLatestFinisher(activeClasses);
 
-  function finishBoat({ classId, number }: Race, finisher: Finisher): void {
-    recordFinish({ runtime, eventId: event.id, classId, number }, finisher);
+  const getTarget = ({ classId, number }: Race): RaceTarget => ({ runtime, eventId: event.id, classId, number });
+
+  function finishBoat(race: Race, finisher: Finisher): void {
+    recordFinish(getTarget(race), finisher);
     setDigits('');
   }
 
@@ -94,9 +92,11 @@ export function KeypadView({
         {(digits === '' || !isShortScreen) && (
           <LatestFinishNotice
             finisher={latest?.finisher}
-            className={activeClasses.length > 1 ? latest?.className : undefined}
+            className={activeClasses.length > 1 ? latest?.boatClass.name : undefined}
             emptyText="Nobody has finished yet"
-            action={onUndo && { label: 'Undo', onPress: onUndo }}
+            action={
+              latest && { label: 'Undo', onPress: () => removeFinish(getTarget(latest.race), latest.finisher.finish) }
+            }
           />
         )}
         <View style={styles.entryRow}>
@@ -104,9 +104,9 @@ export function KeypadView({
             {digits}
           </AppText>
           <View style={styles.caret} />
-          {unlistedBoatClass && (
+          {unlistedBoatRace && (
             <UnlistedBoatButton
-              onPress={() => finishBoat(unlistedBoatClass.race, { competitorId: null, sailDigits: digits })}
+              onPress={() => finishBoat(unlistedBoatRace, { competitorId: null, sailDigits: digits })}
             />
           )}
         </View>

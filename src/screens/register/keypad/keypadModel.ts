@@ -1,5 +1,6 @@
 import { getCodeLabels } from '@/core/regatta/adjustments';
 import { type ListedFinisher, listFinishers } from '@/core/regatta/finisherList';
+import { isRaceClosed } from '@/core/regatta/races';
 import { searchBySailNumber } from '@/core/regatta/search';
 import type { BoatClass, Entry, Race } from '@/types';
 
@@ -40,13 +41,20 @@ export function findKeypadMatches(keypadClasses: readonly KeypadClass[], digits:
 /** Returns the boat that crossed the line last, over all of `keypadClasses`. */
 export function findLatestFinisher(
   keypadClasses: readonly KeypadClass[],
-): { finisher: ListedFinisher; className: string } | undefined {
+): (KeypadClass & { finisher: ListedFinisher }) | undefined {
   return keypadClasses
-    .flatMap(({ boatClass, race, entries }) =>
-      listFinishers(race, entries)
+    .flatMap((item) =>
+      listFinishers(item.race, item.entries)
         .slice(-1)
-        .map((finisher) => ({ finisher, className: boatClass.name })),
+        .map((finisher) => ({ ...item, finisher })),
     )
     .sort((first, second) => (first.finisher.finish.sequenceNumber ?? 0) - (second.finisher.finish.sequenceNumber ?? 0))
     .at(-1);
+}
+
+/** Prefers a race that is not closed, because only there does a finish get its position in the crossing order. */
+export function chooseRaceForUnlistedBoat(keypadClasses: readonly KeypadClass[], selectedRace: Race): Race | undefined {
+  const races = keypadClasses.map(({ race }) => race);
+  const unclosedRaces = races.filter((race) => !isRaceClosed(race));
+  return unclosedRaces.includes(selectedRace) ? selectedRace : (unclosedRaces.at(0) ?? races.at(0));
 }

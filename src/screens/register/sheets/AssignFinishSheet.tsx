@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { getRaceAtCrossing } from '@/core/regatta/finishes';
+import { getEntriesInSailOrder } from '@/core/regatta/entries';
 import { hasFinished } from '@/core/regatta/finishOrder';
-import { sortBySailId } from '@/core/regatta/sailIds';
+import { canStartRace } from '@/core/regatta/raceLifecycle';
 import { searchBySailNumber } from '@/core/regatta/search';
+import { listRacesAtCrossing } from '@/core/regatta/unidentifiedFinishes';
 import { identifyFinish } from '@/store/actions/finishActions';
-import type { Competitor, Finish, Race, Regatta } from '@/types';
+import type { Entry, Finish, Race, Regatta, ScoreRef } from '@/types';
 
 import type { RegisterPartProps } from '../registerSheet';
 import { BoatPickerSheet } from './BoatPickerSheet';
@@ -14,24 +15,29 @@ interface AssignFinishSheetProps extends RegisterPartProps {
   finish: Finish;
 }
 
-/** Lists the competitors that `finish` can be: those whose number has its digits, then its class, then the rest. */
-function listCandidates(regatta: Regatta, race: Race, finish: Finish): (Competitor & { detail: string })[] {
-  const candidates = regatta.event.classes.flatMap((boatClass) => {
-    const targetRace = getRaceAtCrossing(regatta, race, finish, boatClass.id);
-    if (targetRace.isAbandoned) return [];
-    const competitors = regatta.event.competitors.filter(
-      ({ id, classId }) => classId === boatClass.id && !hasFinished(targetRace, id),
-    );
-    return sortBySailId(competitors, ({ sailId }) => sailId).map((competitor) => ({
-      ...competitor,
-      detail: `${boatClass.name} · Race ${targetRace.number}`,
-    }));
-  });
+type Candidate = Entry & ScoreRef & { detail: string };
+
+/** Lists who `finish` can be, and in which race: those whose number has its digits, then its class, then the rest. */
+function listCandidates({ event, races }: Regatta, sourceRace: Race, finish: Finish): Candidate[] {
+  const candidates = event.classes.flatMap((boatClass) =>
+    listRacesAtCrossing(races, sourceRace, finish.id, boatClass)
+      .filter((race, index) => index === 0 || !canStartRace(race))
+      .flatMap((race) =>
+        getEntriesInSailOrder(event, boatClass.id)
+          .filter(({ competitorId }) => !hasFinished(race, competitorId))
+          .map((entry) => ({
+            ...entry,
+            classId: race.classId,
+            number: race.number,
+            detail: `Race ${race.number} · ${boatClass.name}`,
+          })),
+      ),
+  );
   const digitMatches = finish.sailDigits
     ? searchBySailNumber(candidates, finish.sailDigits, ({ sailId }) => sailId)
     : [];
   return [
-    ...new Set([...digitMatches, ...candidates.filter(({ classId }) => classId === race.classId), ...candidates]),
+    ...new Set([...digitMatches, ...candidates.filter(({ classId }) => classId === sourceRace.classId), ...candidates]),
   ];
 }
 
@@ -40,8 +46,8 @@ export function AssignFinishSheet({
   finish,
   onChangeSheet,
 }: AssignFinishSheetProps): ReactElement {
-  function assignFinish(competitor: Competitor): void {
-    identifyFinish(target, finish, competitor);
+  function assignFinish(candidate: Candidate): void {
+    identifyFinish(target, finish, candidate);
     onChangeSheet(null);
   }
 

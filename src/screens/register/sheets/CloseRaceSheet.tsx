@@ -3,16 +3,16 @@ import { type ReactElement, useState } from 'react';
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { SwitchRow } from '@/components/SwitchRow';
 import { getEntriesWithoutRecord } from '@/core/regatta/adjustments';
 import { getClassRaces, isRaceRunning } from '@/core/regatta/races';
 import { abandonRace, closeRace } from '@/store/actions/raceActions';
-import { formatCount, formatOrdinal } from '@/utils/text';
+import { formatCount } from '@/utils/text';
 
 import type { RegisterPartProps } from '../registerSheet';
 import { NonFinisherPicker } from './NonFinisherPicker';
+import { UnidentifiedNotices } from './UnidentifiedNotices';
 
 export function CloseRaceSheet({ register, onChangeSheet }: RegisterPartProps): ReactElement {
   const { regatta, boatClass, race, target, entries, finishers } = register;
@@ -35,7 +35,6 @@ export function CloseRaceSheet({ register, onChangeSheet }: RegisterPartProps): 
   }
 
   const remainingEntries = getEntriesWithoutRecord(race, entries);
-  const unidentifiedFinishers = finishers.filter(({ finish }) => finish.competitorId === null);
   const earlierOpenRaces = getClassRaces(regatta.races, race.classId).filter(
     (other) => other.number < race.number && isRaceRunning(other),
   );
@@ -53,16 +52,7 @@ export function CloseRaceSheet({ register, onChangeSheet }: RegisterPartProps): 
       onDismiss={dismissSheet}
       footer={<ActionButton label={`Close race ${race.number}`} icon="check-circle-outline" onPress={confirmClosing} />}
     >
-      {unidentifiedFinishers.map(({ finish, place }) => (
-        <Notice
-          key={finish.id}
-          tone="warning"
-          icon="help-circle-outline"
-          title={`Who finished ${formatOrdinal(place)}?`}
-          message="Until she is identified or removed, she holds that place."
-          action={{ label: 'Identify', onPress: () => onChangeSheet({ kind: 'unidentified', finish }) }}
-        />
-      ))}
+      <UnidentifiedNotices register={register} onChangeSheet={onChangeSheet} />
       {earlierOpenRaces.map((other) => (
         <SwitchRow
           key={other.id}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { type AccessibilityActionEvent, View } from 'react-native';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppText, type AppTextProps } from '@/components/AppText';
 import { createThemedStyles } from '@/theme';
@@ -23,8 +23,21 @@ export function SeriesHeader({ scroll, raceResults }: SeriesHeaderProps): ReactE
   const { offset, layout } = scroll;
   const visibleFraction = layout.viewportWidth / layout.scrollContentWidth;
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() * visibleFraction }] }));
+
+  function scrollByPage({ nativeEvent }: AccessibilityActionEvent): void {
+    const distance = nativeEvent.actionName === 'increment' ? layout.viewportWidth : -layout.viewportWidth;
+    offset.set(clamp(offset.get() + distance, 0, layout.scrollContentWidth - layout.viewportWidth));
+  }
+
   return (
-    <View style={tableStyles.header}>
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label="Race columns"
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={scrollByPage}
+      style={tableStyles.header}
+    >
       <AppText {...TITLE_PROPS} style={tableStyles.competitorTitle}>
         Competitor
       </AppText>
