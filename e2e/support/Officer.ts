@@ -11,6 +11,8 @@ type ControlName = string | RegExp;
 
 const CONTROL_ROLES = ['button', 'radio', 'switch', 'checkbox'] as const;
 const DRAG_STEP_COUNT = 6;
+/** Chromium turns a finger that lifts while moving into a fling, and drops the tap that ends the fling. */
+const DRAG_REST_MS = 150;
 
 /** Uses the app by touch, as a race officer does. */
 export class Officer {
@@ -50,6 +52,22 @@ export class Officer {
     for (const name of names) await this.getControl(name).tap();
   }
 
+  /** Taps the controls with two thumbs, each landing before the previous one lifts. */
+  async tapOverlapping(...names: ControlName[]): Promise<void> {
+    const points = await Promise.all(names.map(async (name, id) => ({ id, ...(await this.getCentre(name)) })));
+    const session = await this.page.context().newCDPSession(this.page);
+    for (const index of points.keys()) {
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchStart',
+        touchPoints: points.slice(Math.max(0, index - 1), index + 1),
+      });
+      if (index > 0)
+        await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [points[index - 1]] });
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await session.detach();
+  }
+
   async longPressControl(name: ControlName): Promise<void> {
     await this.getControl(name).hover();
     await this.page.mouse.down();
@@ -71,20 +89,40 @@ export class Officer {
 
   /** Drags a finger from the centre of a control by `distanceX`, and runs `beforeRelease` while it is still down. */
   async dragControl(name: ControlName, distanceX: number, beforeRelease?: () => Promise<void>): Promise<void> {
-    const control = this.getControl(name);
-    await control.tap({ trial: true });
-    const box = await control.boundingBox();
-    if (!box) throw new Error(`control ${name} has no bounding box`);
+    await this.getControl(name).hover({ trial: true });
+    const { x, y } = await this.getCentre(name);
     const session = await this.page.context().newCDPSession(this.page);
     for (let step = 0; step <= DRAG_STEP_COUNT; step += 1) {
-      const point = { x: box.x + box.width / 2 + (distanceX * step) / DRAG_STEP_COUNT, y: box.y + box.height / 2 };
+      const point = { x: x + (distanceX * step) / DRAG_STEP_COUNT, y };
       await session.send('Input.dispatchTouchEvent', {
         type: step === 0 ? 'touchStart' : 'touchMove',
         touchPoints: [point],
       });
     }
     await beforeRelease?.();
+    await this.page.waitForTimeout(DRAG_REST_MS);
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await session.detach();
+  }
+
+  /** Scrolls through the series table, and returns each row's text without the name: "1 GBR 7 1 (5) 6 1". */
+  async readSeriesTable(rowCount: number): Promise<string[]> {
+    const rows = new Set<string>();
+    await this.page.getByTestId('series row').first().hover();
+    await expect(async () => {
+      for (const text of await this.page.getByTestId('series row').allInnerTexts()) {
+        const [rank, sailId, , ...scores] = text.split('\n').filter((line) => /\w/.test(line));
+        rows.add([rank, sailId, ...scores].join(' '));
+      }
+      await this.page.mouse.wheel(0, 400);
+      expect(rows.size).toBe(rowCount);
+    }).toPass({ intervals: [150], timeout: 30_000 });
+    return [...rows].sort((first, second) => first.localeCompare(second, 'en', { numeric: true }));
+  }
+
+  private async getCentre(name: ControlName): Promise<{ x: number; y: number }> {
+    const box = await this.getControl(name).boundingBox();
+    if (!box) throw new Error(`control ${name} has no bounding box`);
+    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   }
 }
