@@ -4,7 +4,7 @@ import { FilterChip } from './FilterChip';
 import { RadioList, type RadioListProps } from './RadioList';
 import { Sheet } from './Sheet';
 
-export interface PickerTriggerProps {
+interface PickerTriggerProps {
   /** The current choice's label. */
   label: string;
   accessibilityLabel: string;

@@ -6,7 +6,7 @@ import { CONTROL_RADIUS, createThemedStyles, TOUCH_TARGET } from '@/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export interface CodeButton {
+interface CodeButton {
   label: string;
   meaning: string;
   isSelected: boolean;

@@ -1,5 +1,5 @@
-import { MemoryStorage } from '../../dev/testing/MemoryStorage';
 import { createDurableStorage } from './storage';
+import { MemoryStorage } from '../../dev/testing/MemoryStorage';
 
 it('stores a short value as the same JSON, too long for the manifest', async () => {
   const storage = createDurableStorage(new MemoryStorage());

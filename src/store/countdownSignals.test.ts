@@ -1,8 +1,8 @@
-import { EVENT_ID, startPhoneWithEvent } from '../../dev/testing/storeSupport';
 import { editEvent } from './actions/eventActions';
 import { beginCountdown, postponeStart } from './actions/raceActions';
 import { getRegatta } from './regattas';
 import { undoLastAction } from './undoHistory';
+import { EVENT_ID, startPhoneWithEvent } from '../../dev/testing/storeSupport';
 
 const BEGIN_TIME = 1_000_000;
 

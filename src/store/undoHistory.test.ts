@@ -1,12 +1,12 @@
-import { getClassId, getCompetitorId } from '../../dev/samples/buildRegatta';
-import { getFinishOrder, getScoresBySailId } from '../../dev/testing/coreSupport';
-import { EVENT_ID, startPhoneWithEvent } from '../../dev/testing/storeSupport';
 import { saveAdjustment } from './actions/adjustmentActions';
 import { identifyAsNewCompetitor, recordFinish, removeFinish } from './actions/finishActions';
 import { abandonRace, resailRace } from './actions/raceActions';
 import { addCompetitor, deleteCompetitor } from './actions/setupActions';
 import { getRegatta } from './regattas';
 import { undoLastAction } from './undoHistory';
+import { getClassId, getCompetitorId } from '../../dev/samples/buildRegatta';
+import { getFinishOrder, getScoresBySailId } from '../../dev/testing/coreSupport';
+import { EVENT_ID, startPhoneWithEvent } from '../../dev/testing/storeSupport';
 
 const NEW_ENTRY = { sailId: 'N', name: 'New', classId: getClassId(), divisionId: null };
 const startMidRace = () =>

@@ -17,7 +17,7 @@ const finishSchema = z.object({
 });
 
 // prettier-ignore
-export const scoringCodeSchema = z.enum([
+const scoringCodeSchema = z.enum([
   'DNF', 'DNS', 'OCS', 'DSQ', 'RET', 'RDG', 'MAN', 'DNC', 'UFD', 'BFD', 'NSC', 'SCP', 'ZFP', 'DPI',
 ]);
 

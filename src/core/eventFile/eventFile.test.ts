@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
+import { copyRegatta } from './copyRegatta';
+import { parseEventFile, serializeEventFile } from './eventFile';
 import { getEventId } from '../../../dev/samples/buildRegatta';
 import { generateClass } from '../../../dev/samples/generateClass';
 import { buildClasses, createContext, getScoresBySailId } from '../../../dev/testing/coreSupport';
-import { copyRegatta } from './copyRegatta';
-import { parseEventFile, serializeEventFile } from './eventFile';
 
 const REGATTA = buildClasses({
   competitors: [{ sailId: 'A', divisionName: 'Youth' }, 'B', 'C'],

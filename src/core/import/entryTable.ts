@@ -10,7 +10,7 @@ export const ENTRY_FIELDS = [
   { field: 'excluded', label: 'Excluded', isPrimary: false },
 ] as const;
 
-export type EntryField = (typeof ENTRY_FIELDS)[number]['field'];
+type EntryField = (typeof ENTRY_FIELDS)[number]['field'];
 
 /** For each field, the index of its column, or null when it is not used. */
 export type ColumnMapping = Record<EntryField, number | null>;

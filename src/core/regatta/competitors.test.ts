@@ -1,9 +1,9 @@
-import { getClassId, getCompetitorId } from '../../../dev/samples/buildRegatta';
-import { buildClasses, createContext, getRaceRef, getScoresBySailId } from '../../../dev/testing/coreSupport';
 import { deleteClass, deleteDivision } from './classes';
 import { addCompetitors, createCompetitor, deleteCompetitor, updateCompetitor } from './competitors';
 import { recordFinish } from './finishes';
 import { closeRace } from './raceLifecycle';
+import { getClassId, getCompetitorId } from '../../../dev/samples/buildRegatta';
+import { buildClasses, createContext, getRaceRef, getScoresBySailId } from '../../../dev/testing/coreSupport';
 
 const getInput = (sailId, classIndex) => ({ sailId, name: sailId, classId: getClassId(classIndex), divisionId: null });
 const moveBoat = (regatta, sailId, classIndex) =>

@@ -1,6 +1,18 @@
 import type { Finish, Race } from '@/types';
 import { getById } from '@/utils/collections';
 
+/** Returns the place of the finish at `index`, before any adjustment. Boats in a dead heat share one: 1, 2, 2, 4. */
+export function getRecordedPlace({ finishes }: Race, index: number): number {
+  let firstIndex = index;
+  while (firstIndex > 0 && finishes[firstIndex].isTiedWithPrevious) firstIndex -= 1;
+  return firstIndex + 1;
+}
+
+export function findRecordedPlace(race: Race, competitorId: string): number | undefined {
+  const index = race.finishes.findIndex((finish) => finish.competitorId === competitorId);
+  return index === -1 ? undefined : getRecordedPlace(race, index);
+}
+
 export function hasFinished(race: Race, competitorId: string): boolean {
   return race.finishes.some((finish) => finish.competitorId === competitorId);
 }

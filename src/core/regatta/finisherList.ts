@@ -3,11 +3,11 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { Entry, Finish, Race } from '@/types';
 
 import { indexEntriesByCompetitorId } from './entries';
+import { getRecordedPlace } from './finishOrder';
 import { getRaceTimes } from './raceTimes';
 
 export interface ListedFinisher {
   finish: Finish;
-  /** As recorded, before any adjustment. Boats in a dead heat share one: 1, 2, 2, 4. */
   place: number;
   isInDeadHeat: boolean;
   sailId: string;
@@ -19,13 +19,11 @@ export interface ListedFinisher {
 export function listFinishers(race: Race, entries: readonly Entry[]): ListedFinisher[] {
   const entriesByCompetitorId = indexEntriesByCompetitorId(entries);
   const { firstFinishAt } = getRaceTimes(race);
-  let place = 1;
   return race.finishes.map((finish, index) => {
-    if (!finish.isTiedWithPrevious) place = index + 1;
     const entry = entriesByCompetitorId.get(finish.competitorId);
     return {
       finish,
-      place,
+      place: getRecordedPlace(race, index),
       isInDeadHeat: finish.isTiedWithPrevious || (race.finishes.at(index + 1)?.isTiedWithPrevious ?? false),
       sailId: entry?.sailId ?? `? ${finish.sailDigits ?? ''}`.trim(),
       name: entry?.name ?? 'Unidentified',

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { buildRegatta, getCompetitorId } from '../../../dev/samples/buildRegatta';
-import { buildClasses, createContext, getFinishOrder, getRaceRef } from '../../../dev/testing/coreSupport';
 import { insertMissedFinish, recordFinish } from './finishes';
 import { moveFinish, removeFinish } from './finishOrder';
 import { updateRace } from './races';
 import { getRaceTimes } from './raceTimes';
+import { buildRegatta, getCompetitorId } from '../../../dev/samples/buildRegatta';
+import { buildClasses, createContext, getFinishOrder, getRaceRef } from '../../../dev/testing/coreSupport';
 
 const RACE = getRaceRef();
 

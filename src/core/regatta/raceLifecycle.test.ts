@@ -1,5 +1,3 @@
-import { getCompetitorId } from '../../../dev/samples/buildRegatta';
-import { buildClasses, createContext, getRaceRef, getScoresBySailId } from '../../../dev/testing/coreSupport';
 import { addLineCode, getCodeLabels } from './adjustments';
 import { beginCountdown } from './countdown';
 import {
@@ -11,6 +9,8 @@ import {
   setStartTime,
 } from './raceLifecycle';
 import { getDefaultRace, getFinishingRace, getHighestUsedRaceNumber, getRace, updateRace } from './races';
+import { getCompetitorId } from '../../../dev/samples/buildRegatta';
+import { buildClasses, createContext, getRaceRef, getScoresBySailId } from '../../../dev/testing/coreSupport';
 
 const RACE = getRaceRef();
 const START_CODES = Object.entries({ A: 'OCS', B: 'UFD', C: 'BFD', D: 'ZFP' }).map(([sailId, code]) => ({

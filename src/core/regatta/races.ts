@@ -27,7 +27,10 @@ export function getClassRaces(races: readonly Race[], classId: string): Race[] {
 
 /** Returns the recorded attempts of a race, the earliest first. */
 export function getAttempts(races: readonly Race[], raceRef: RaceRef): Race[] {
-  return getClassRaces(races, raceRef.classId).filter((race) => race.number === raceRef.number);
+  return getClassRaces(
+    races.filter((race) => race.number === raceRef.number),
+    raceRef.classId,
+  );
 }
 
 /** Returns the latest attempt of a race, or an empty race when nothing is recorded for it. */

@@ -1,9 +1,9 @@
-import { buildRegatta, getCompetitorId } from '../../../dev/samples/buildRegatta';
-import { createContext, getFinishOrder, getRaceRef } from '../../../dev/testing/coreSupport';
 import { recordFinish } from './finishes';
 import { closeRace } from './raceLifecycle';
 import { getRace } from './races';
 import { identifyFinish, listRacesAtCrossing } from './unidentifiedFinishes';
+import { buildRegatta, getCompetitorId } from '../../../dev/samples/buildRegatta';
+import { createContext, getFinishOrder, getRaceRef } from '../../../dev/testing/coreSupport';
 
 const crossInOwnClass = (sailId) => (regatta) =>
   recordFinish(regatta, getRaceRef(), { competitorId: sailId && getCompetitorId(sailId) }, createContext());

@@ -1,5 +1,5 @@
-import { buildClasses } from '../../../dev/testing/coreSupport';
 import { createClassSchema, createStartTimeSchema, eventNameSchema, uploadFileNameSchema } from './validation';
+import { buildClasses } from '../../../dev/testing/coreSupport';
 
 const getMessages = (schema, input) => schema.safeParse(input).error?.issues.map((issue) => issue.message);
 

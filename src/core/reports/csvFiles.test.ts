@@ -1,5 +1,5 @@
-import { buildClasses } from '../../../dev/testing/coreSupport';
 import { renderResultsFile, renderStatusFile } from './csvFiles';
+import { buildClasses } from '../../../dev/testing/coreSupport';
 
 const splitLines = (csv) => csv.trim().split('\r\n');
 

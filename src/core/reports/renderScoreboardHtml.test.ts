@@ -1,6 +1,6 @@
+import { renderScoreboardHtml } from './renderScoreboardHtml';
 import { buildRegatta } from '../../../dev/samples/buildRegatta';
 import { buildClasses } from '../../../dev/testing/coreSupport';
-import { renderScoreboardHtml } from './renderScoreboardHtml';
 
 const OPTIONS = {
   clubName: 'Estuary SC',

@@ -9,20 +9,23 @@ export function getDiscardCount({ deductions, discardThresholds }: BoatClass, sc
 
 /** Returns, for each score, whether it is one of the `discardCount` worst that may be discarded. */
 export function selectDiscards(raceScores: readonly RaceScore[], discardCount: number): boolean[] {
-  const discarded = new Array<boolean>(raceScores.length).fill(false);
-  for (let selectedCount = 0; selectedCount < discardCount; selectedCount += 1) {
-    let worstIndex = -1;
-    let worstTenths = -1;
-    for (let index = 0; index < raceScores.length; index += 1) {
-      const score = raceScores[index];
-      // RRS A2.1: among equal worst scores, discard the lowest race number.
-      if (score.pointsTenths > worstTenths && !discarded[index] && !score.codes.includes(NON_EXCLUDABLE_CODE)) {
-        worstIndex = index;
-        worstTenths = score.pointsTenths;
-      }
+  // The worst scores so far, worst first. A score enters only above cutoffTenths, so most cost one comparison.
+  const worstIndexes: number[] = [];
+  let cutoffTenths = discardCount > 0 ? -1 : Infinity;
+  for (let index = 0; index < raceScores.length; index += 1) {
+    const { pointsTenths } = raceScores[index];
+    // RRS A2.1: among equal worst scores, discard the lowest race number.
+    if (pointsTenths <= cutoffTenths || raceScores[index].codes.includes(NON_EXCLUDABLE_CODE)) continue;
+    let position = Math.min(worstIndexes.length, discardCount - 1);
+    while (position > 0 && raceScores[worstIndexes[position - 1]].pointsTenths < pointsTenths) {
+      worstIndexes[position] = worstIndexes[position - 1];
+      position -= 1;
     }
-    if (worstIndex === -1) break;
-    discarded[worstIndex] = true;
+    worstIndexes[position] = index;
+    if (worstIndexes.length === discardCount) cutoffTenths = raceScores[worstIndexes[discardCount - 1]].pointsTenths;
   }
+
+  const discarded = new Array<boolean>(raceScores.length).fill(false);
+  for (const index of worstIndexes) discarded[index] = true;
   return discarded;
 }

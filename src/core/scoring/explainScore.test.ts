@@ -1,5 +1,5 @@
-import { scoreClass } from '../../../dev/testing/coreSupport';
 import { explainScore } from './explainScore';
+import { scoreClass } from '../../../dev/testing/coreSupport';
 
 function explainBoatC(finishOrder, adjustments = [], classOptions = {}) {
   const standings = scoreClass({ competitors: [...'ABCD'], races: [{ finishOrder, adjustments }], ...classOptions });

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { getClassId } from '../../../dev/samples/buildRegatta';
-import { buildClasses, getScoresBySailId, scoreClass } from '../../../dev/testing/coreSupport';
 import { getRankHistory } from './competitorResults';
 import { filterRaceTable, getRaceTable } from './raceTable';
 import { rankDivision } from './rankSeries';
 import { scoreClosedRaces } from './scoreSeries';
+import { getClassId } from '../../../dev/samples/buildRegatta';
+import { buildClasses, getScoresBySailId, scoreClass } from '../../../dev/testing/coreSupport';
 
 /** Describes a class in which each boat has exactly the given points. */
 function describePoints(pointsBySailId, classOptions = {}) {

@@ -1,4 +1,4 @@
-import type { BoatClass, Entry, RaceResult, RaceScore, Regatta, SeriesScore, Standings } from '@/types';
+import type { Entry, RaceResult, RaceScore, Regatta, SeriesScore, Standings } from '@/types';
 import { getById } from '@/utils/collections';
 
 import { getDiscardCount, selectDiscards } from './discards';
@@ -20,20 +20,22 @@ function sumSeries(entry: Entry, raceScores: RaceScore[], discardCount: number):
   return { entry, raceScores, discarded, totalTenths, netTenths };
 }
 
-/** Combines the results of single races into the series table. */
-export function buildStandings(boatClass: BoatClass, entries: Entry[], raceResults: RaceResult[]): Standings {
-  const discardCount = getDiscardCount(boatClass, raceResults.length);
+/** Combines the results of single races into each entry's series score. */
+export function sumRaceResults(
+  entries: readonly Entry[],
+  raceResults: readonly RaceResult[],
+  discardCount: number,
+): SeriesScore[] {
   const averagedCompetitorIds = new Set(
     raceResults
       .flatMap(({ race }) => race.adjustments.filter(({ redressMethod }) => redressMethod))
       .map(({ competitorId }) => competitorId),
   );
-  const seriesScores = entries.map((entry, entryIndex) => {
+  return entries.map((entry, entryIndex) => {
     const raceScores = raceResults.map((result) => result.scores[entryIndex]);
     const hasAverage = averagedCompetitorIds.has(entry.competitorId);
     return sumSeries(entry, hasAverage ? applyAverageRedress(raceScores) : raceScores, discardCount);
   });
-  return { boatClass, entries, raceResults, discardCount, rows: rankSeries(seriesScores, boatClass, raceResults) };
 }
 
 /** Scores a class as the officer sees it: a running race counts at once, with DNF for the boats still racing. */
@@ -41,11 +43,10 @@ export function scoreSeries({ event, races }: Regatta, classId: string): Standin
   const boatClass = getById(event.classes, classId);
   const entries = getEntries(event, classId);
   const scoredRaces = getClassRaces(races, classId).filter(isRaceScored);
-  return buildStandings(
-    boatClass,
-    entries,
-    scoredRaces.map((race) => scoreRace(race, entries, boatClass)),
-  );
+  const raceResults = scoredRaces.map((race) => scoreRace(race, entries, boatClass));
+  const discardCount = getDiscardCount(boatClass, raceResults.length);
+  const rows = rankSeries(sumRaceResults(entries, raceResults, discardCount), boatClass, raceResults);
+  return { boatClass, entries, raceResults, discardCount, rows };
 }
 
 /** Scores a class as it is shared: closed races only, so a boat that is still racing is never shown as DNF. */

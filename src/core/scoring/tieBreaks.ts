@@ -12,7 +12,7 @@ interface TieBreakStep {
 }
 
 /** The scores of one boat as each step of the tie-break lists them. */
-export type TieBreakKey = number[][];
+type TieBreakKey = number[][];
 
 function listBestFirst(
   { raceScores, discarded }: SeriesScore,

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useCallback, useEffect } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
 import { MessagePanel } from '@/components/MessagePanel';
@@ -6,7 +6,7 @@ import { ScreenFrame } from '@/components/ScreenFrame';
 import { isRaceInProgress } from '@/core/regatta/races';
 import { useRegatta } from '@/hooks/useAppState';
 import { useRuntime } from '@/hooks/useRuntime';
-import type { ScreenProps } from '@/types/navigation';
+import type { EventTab, ScreenProps } from '@/types/navigation';
 
 import { EventTabs } from './EventTabs';
 import { ShareButton } from './ShareButton';
@@ -26,6 +26,7 @@ export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactE
   // With the timer off, nothing marks a race as begun before its first finish.
   const isRacing = racingClassIds.length > 0 || (tab === 'register' && !regatta.event.timerEnabled);
   useEffect(() => (isRacing ? device.keepScreenAwake() : undefined), [device, isRacing]);
+  const selectTab = useCallback((newTab: EventTab) => navigation.setParams({ tab: newTab }), [navigation]);
 
   function renderTab(): ReactElement {
     if (tab === 'setup') return <SetupTab regatta={regatta} navigation={navigation} />;
@@ -36,7 +37,7 @@ export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactE
           title="No classes yet"
           message="Add a class and its competitors, then record the first race here."
         >
-          <ActionButton label="Go to Setup" onPress={() => navigation.setParams({ tab: 'setup' })} />
+          <ActionButton label="Go to Setup" onPress={() => selectTab('setup')} />
         </MessagePanel>
       );
     }
@@ -59,7 +60,7 @@ export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactE
       title={regatta.event.name}
       onBack={navigation.pop}
       headerActions={<ShareButton eventId={eventId} onPress={() => navigation.navigate('Share', { eventId })} />}
-      tabs={<EventTabs value={tab} onChange={(newTab) => navigation.setParams({ tab: newTab })} />}
+      tabs={<EventTabs value={tab} onChange={selectTab} />}
       extendsToBottomEdge
     >
       {renderTab()}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
 
@@ -19,7 +19,7 @@ const TABS = [
 /** Below this width, measured in unscaled text, the labels need the icons' space. */
 const MIN_WIDTH_FOR_ICONS = 340;
 
-export function EventTabs({ value, onChange }: EventTabsProps): ReactElement {
+export const EventTabs = memo(function EventTabs({ value, onChange }: EventTabsProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const { width, fontScale } = useWindowDimensions();
@@ -35,7 +35,7 @@ export function EventTabs({ value, onChange }: EventTabsProps): ReactElement {
     style: [styles.tab, tab.value === value && styles.selectedTab],
   }));
   return <SegmentedButtons value={value} onValueChange={onChange} buttons={buttons} style={styles.track} />;
-}
+});
 
 const TAB_RADIUS = 20;
 

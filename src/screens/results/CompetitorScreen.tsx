@@ -28,12 +28,11 @@ export function CompetitorScreen({ navigation, route }: ScreenProps<'Competitor'
   const ranks = useMemo(() => getRankHistory(standings, competitorId), [standings, competitorId]);
   const [adjustedScore, setAdjustedScore] = useState<ScoreRef | null>(null);
 
-  const row = getScoreRow(standings, competitorId);
+  const row = getScoreRow(standings.rows, competitorId);
   const { entry, tieNote } = row;
   const raceNumbers = standings.raceResults.map(({ race }) => race.number);
   const division = regatta.event.divisions.find(({ id }) => id === entry.divisionId);
-  const divisionRow =
-    division && getScoreRow({ ...standings, rows: rankDivision(standings, division.id) }, competitorId);
+  const divisionRow = division && getScoreRow(rankDivision(standings, division.id), competitorId);
 
   return (
     <ScreenFrame title={entry.sailId} onBack={navigation.goBack}>

@@ -20,7 +20,7 @@ interface BoatAreaProps extends RegisterPartProps {
 /** The boats still to finish, as a list or a grid, above the latest finishers. */
 export function BoatArea({ view, ...partProps }: BoatAreaProps): ReactElement {
   const palette = usePalette();
-  const { regatta, race, finishers, unfinishedEntries } = partProps.register;
+  const { regatta, race, target, entries, finishers, unfinishedEntries } = partProps.register;
   const [isFinishedListOpen, setIsFinishedListOpen] = useState(race.state === 'finished');
   const toggleFinishedList = (): void => setIsFinishedListOpen(!isFinishedListOpen);
 
@@ -32,7 +32,7 @@ export function BoatArea({ view, ...partProps }: BoatAreaProps): ReactElement {
       const showAllAction = finishers.length > 0 ? { label: 'Show all', onPress: toggleFinishedList } : undefined;
       return (
         <>
-          <BoatGrid {...partProps} />
+          <BoatGrid entries={entries} target={target} onChangeSheet={partProps.onChangeSheet} />
           <View style={layout.screenMargins}>
             <LatestFinishNotice
               finisher={finishers.at(-1)}

@@ -1,45 +1,35 @@
-import { type ReactElement, useCallback, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useDenseLayoutMetrics } from '@/components/useDenseLayoutMetrics';
 import { VirtualList } from '@/components/VirtualList';
-import { recordFinish } from '@/store/actions/finishActions';
+import type { Entry } from '@/types';
 
-import type { RegisterPartProps } from '../registerSheet';
-import { BoatTile } from './BoatTile';
+import { BoatTile, type BoatTileProps } from './BoatTile';
 import { createGridTiles, getGridColumnCount } from './gridLayout';
 
-const GRID_MARGIN = 6;
+interface BoatGridProps extends Omit<BoatTileProps, 'tile'> {
+  entries: readonly Entry[];
+}
 
-export function BoatGrid({ register, onChangeSheet }: RegisterPartProps): ReactElement {
-  const { target, entries, finishers, codesByCompetitorId } = register;
+const GRID_MARGIN = 6;
+const SCREENFUL_OF_TILES = { initialDrawBatchSize: 72 };
+
+/** Each tile reads its own place from the store, so a finish renders one tile and not the grid. */
+export const BoatGrid = memo(function BoatGrid({ entries, ...tileProps }: BoatGridProps): ReactElement {
   const { contentWidth, textScale } = useDenseLayoutMetrics();
   const tiles = useMemo(() => createGridTiles(entries.filter((entry) => !entry.hasMoved)), [entries]);
-  const placesByCompetitorId = new Map(finishers.map(({ finish, place }) => [finish.competitorId, place]));
-  const finishBoat = useCallback((competitorId: string) => recordFinish(target, { competitorId }), [target]);
-  const openOptions = useCallback(
-    (competitorId: string) => onChangeSheet({ kind: 'boat', competitorId }),
-    [onChangeSheet],
-  );
-
   return (
     <VirtualList
       data={tiles}
       numColumns={getGridColumnCount(tiles, contentWidth - 2 * GRID_MARGIN, textScale)}
       keyExtractor={({ entry }) => entry.competitorId}
+      overrideProps={SCREENFUL_OF_TILES}
       contentContainerStyle={styles.grid}
-      renderItem={({ item }) => (
-        <BoatTile
-          tile={item}
-          place={placesByCompetitorId.get(item.entry.competitorId)}
-          code={codesByCompetitorId.get(item.entry.competitorId)}
-          onFinish={finishBoat}
-          onOpenOptions={openOptions}
-        />
-      )}
+      renderItem={({ item }) => <BoatTile tile={item} {...tileProps} />}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { paddingHorizontal: GRID_MARGIN, paddingBottom: 4 },

@@ -1,21 +1,23 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { layout } from '@/components/layoutStyles';
 import { MultiTouchButton } from '@/components/MultiTouchButton';
+import { getCodeLabels } from '@/core/regatta/adjustments';
+import { findRecordedPlace } from '@/core/regatta/finishOrder';
+import { useRaceValue } from '@/hooks/useRaceTarget';
+import { recordFinish } from '@/store/actions/finishActions';
+import type { RaceTarget } from '@/store/actions/raceTarget';
 import { type ColorName, createThemedStyles, usePalette } from '@/theme';
 import { formatOrdinal } from '@/utils/text';
 
+import type { RegisterPartProps } from '../registerSheet';
 import { type GridTile, MAX_SINGLE_LINE_LENGTH } from './gridLayout';
 
-interface BoatTileProps {
+export interface BoatTileProps extends Pick<RegisterPartProps, 'onChangeSheet'> {
   tile: GridTile;
-  place: number | undefined;
-  code: string | undefined;
-  /** Has no effect on a boat that has finished, so a double tap is harmless. */
-  onFinish: (competitorId: string) => void;
-  onOpenOptions: (competitorId: string) => void;
+  target: RaceTarget;
 }
 
 function getTileColors(isFinished: boolean, hasCode: boolean): { background: ColorName; text: ColorName } {
@@ -24,16 +26,14 @@ function getTileColors(isFinished: boolean, hasCode: boolean): { background: Col
   return isFinished ? { background: 'success', text: 'onSuccess' } : { background: 'surface', text: 'text' };
 }
 
-export const BoatTile = memo(function BoatTile({
-  tile,
-  place,
-  code,
-  onFinish,
-  onOpenOptions,
-}: BoatTileProps): ReactElement {
+export function BoatTile({ tile: { entry, label, letters }, target, onChangeSheet }: BoatTileProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const { entry, label, letters } = tile;
+  const { competitorId } = entry;
+  const [place, code] = useRaceValue(
+    target,
+    (race) => [findRecordedPlace(race, competitorId), getCodeLabels(race).get(competitorId)] as const,
+  );
   const colors = getTileColors(place !== undefined, code !== undefined);
   const smallText = [letters, place ? label : code].filter(Boolean).join(' ');
   const largeText = place ? [place, code].filter(Boolean).join(' ') : label;
@@ -42,8 +42,9 @@ export const BoatTile = memo(function BoatTile({
   return (
     <MultiTouchButton
       label={[entry.sailId, entry.name, place && formatOrdinal(place), code].filter(Boolean).join(', ')}
-      onPress={() => onFinish(entry.competitorId)}
-      onLongPress={() => onOpenOptions(entry.competitorId)}
+      // recordFinish ignores a boat that has finished, so a double tap is harmless.
+      onPress={() => recordFinish(target, { competitorId })}
+      onLongPress={() => onChangeSheet({ kind: 'boat', competitorId })}
       style={styles.touchTarget}
     >
       <View style={[styles.tile, { backgroundColor: palette[colors.background] }]}>
@@ -64,7 +65,7 @@ export const BoatTile = memo(function BoatTile({
       </View>
     </MultiTouchButton>
   );
-});
+}
 
 const useStyles = createThemedStyles((palette) => ({
   touchTarget: { padding: 2 },

@@ -1,48 +1,29 @@
 import type { ReactElement } from 'react';
 
-import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
-import { StatusTag } from '@/components/StatusTag';
 import { VirtualList } from '@/components/VirtualList';
-import { recordFinish } from '@/store/actions/finishActions';
 import { createThemedStyles } from '@/theme';
-import type { Entry } from '@/types';
-import { formatOrdinal } from '@/utils/text';
 
 import type { RegisterPartProps } from '../registerSheet';
-import { SwipeRow } from './SwipeRow';
+import { RacingRow } from './RacingRow';
 
 export function RacingList({ register, onChangeSheet }: RegisterPartProps): ReactElement {
   const styles = useStyles();
   const { race, target, unfinishedEntries, codesByCompetitorId } = register;
-
-  function renderEntry({ competitorId, sailId, name }: Entry): ReactElement {
-    const code = codesByCompetitorId.get(competitorId);
-    return (
-      <SwipeRow
-        direction="left"
-        swipeLabel={formatOrdinal(race.finishes.length + 1)}
-        sailId={sailId}
-        name={name}
-        aria-label={[sailId, name, code].filter(Boolean).join(', ')}
-        trailing={
-          <>
-            {code && <StatusTag tone="error" label={code} />}
-            <AppIcon name="chevron-double-left" />
-          </>
-        }
-        onSwipe={() => recordFinish(target, { competitorId })}
-        onOpenOptions={() => onChangeSheet({ kind: 'boat', competitorId })}
-      />
-    );
-  }
 
   return (
     <>
       <VirtualList
         data={unfinishedEntries}
         keyExtractor={(entry) => entry.competitorId}
-        renderItem={({ item }) => renderEntry(item)}
+        renderItem={({ item }) => (
+          <RacingRow
+            entry={item}
+            code={codesByCompetitorId.get(item.competitorId)}
+            target={target}
+            onChangeSheet={onChangeSheet}
+          />
+        )}
       />
       {race.finishes.length === 0 && (
         <AppText variant="caption" color="secondaryText" dense style={styles.hint}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -13,7 +13,7 @@ interface SwipeRowProps extends BoatRowProps {
   /** Left records a place and right removes one. */
   direction: 'left' | 'right';
   /** Revealed behind the row. */
-  swipeLabel: string;
+  swipeLabel: ReactNode;
   onSwipe: () => void;
   onOpenOptions: () => void;
 }

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { AppIcon } from '@/components/AppIcon';
@@ -28,6 +29,8 @@ function getEmptyText(digits: string, hasActiveClass: boolean): string {
 
 export function KeypadMatches({ matches, digits, hasActiveClass, onFinish }: KeypadMatchesProps): ReactElement {
   const styles = useStyles();
+  const listRef = useRef<FlashListRef<KeypadMatch>>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [digits]);
 
   function renderMatch(match: KeypadMatch): ReactElement {
     const { keypadClass, entry, place, code } = match;
@@ -64,10 +67,10 @@ export function KeypadMatches({ matches, digits, hasActiveClass, onFinish }: Key
       </View>
     );
   }
-  // The key scrolls each new search back to its best match.
   return (
     <VirtualList
-      key={digits}
+      ref={listRef}
+
       data={matches}
       keyExtractor={({ entry }) => entry.competitorId}
       renderItem={({ item }) => renderMatch(item)}

@@ -1,5 +1,6 @@
 import { getCodeLabels } from '@/core/regatta/adjustments';
 import { type ListedFinisher, listFinishers } from '@/core/regatta/finisherList';
+import { findRecordedPlace } from '@/core/regatta/finishOrder';
 import { isRaceClosed } from '@/core/regatta/races';
 import { searchBySailNumber } from '@/core/regatta/search';
 import type { BoatClass, Entry, Race } from '@/types';
@@ -23,14 +24,13 @@ export function findKeypadMatches(keypadClasses: readonly KeypadClass[], digits:
   if (digits === '') return [];
   const boats = keypadClasses.flatMap((keypadClass) => {
     const { race, entries } = keypadClass;
-    const places = new Map(listFinishers(race, entries).map(({ finish, place }) => [finish.competitorId, place]));
     const codes = getCodeLabels(race);
     return entries
       .filter((entry) => !entry.hasMoved)
       .map((entry) => ({
         keypadClass,
         entry,
-        place: places.get(entry.competitorId),
+        place: findRecordedPlace(race, entry.competitorId),
         code: codes.get(entry.competitorId),
       }));
   });

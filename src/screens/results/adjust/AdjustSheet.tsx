@@ -8,7 +8,7 @@ import { FormTextField } from '@/components/FormTextField';
 import { Notice } from '@/components/Notice';
 import { adjustmentFormSchema, EMPTY_ADJUSTMENT_FORM } from '@/core/regatta/adjustmentForm';
 import { getEffectiveAdjustments } from '@/core/regatta/adjustments';
-import { listFinishers } from '@/core/regatta/finisherList';
+import { findRecordedPlace } from '@/core/regatta/finishOrder';
 import { getRace } from '@/core/regatta/races';
 import { getScoreRow } from '@/core/scoring/competitorResults';
 import { describeAdjustment } from '@/core/scoring/scoringCodes';
@@ -35,8 +35,8 @@ export function AdjustSheet({ regatta, scoreRef, onDismiss }: AdjustSheetProps):
   const form = useForm({ defaultValues: EMPTY_ADJUSTMENT_FORM, resolver: zodResolver(adjustmentFormSchema) });
 
   const race = getRace(regatta.races, scoreRef);
-  const { entry } = getScoreRow(standings, competitorId);
-  const finisher = listFinishers(race, [entry]).find(({ finish }) => finish.competitorId === competitorId);
+  const { entry } = getScoreRow(standings.rows, competitorId);
+  const place = findRecordedPlace(race, competitorId);
   const currentAdjustments = getEffectiveAdjustments(race).get(competitorId) ?? [];
 
   const submitForm = form.handleSubmit((input) => {
@@ -55,7 +55,7 @@ export function AdjustSheet({ regatta, scoreRef, onDismiss }: AdjustSheetProps):
       subtitle={joinWithDots([
         entry.sailId,
         `Race ${race.number}`,
-        finisher && formatOrdinal(finisher.place),
+        place !== undefined && formatOrdinal(place),
         entry.name,
       ])}
       isDirty={form.formState.isDirty}

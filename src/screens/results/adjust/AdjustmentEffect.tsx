@@ -48,8 +48,8 @@ export function AdjustmentEffect({ form, regatta, standings, scoreRef }: Adjustm
       />
     );
 
-  const rowBefore = getScoreRow(standings, competitorId);
-  const rowAfter = preview && getScoreRow(preview.standings, competitorId);
+  const rowBefore = getScoreRow(standings.rows, competitorId);
+  const rowAfter = preview && getScoreRow(preview.standings.rows, competitorId);
   const shownRow = rowAfter ?? rowBefore;
   const explanation = explainScore(
     preview?.standings ?? standings,

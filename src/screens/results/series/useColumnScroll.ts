@@ -22,7 +22,7 @@ export interface ColumnScroll {
 }
 
 /** The mounted columns change in steps of this many, and extend one step beyond each side of the viewport. */
-const COLUMNS_PER_STEP = 4;
+const COLUMNS_PER_STEP = 2;
 /** A released drag travels on for this long at its velocity, then stops on a column boundary. */
 const MOMENTUM_SECONDS = 0.2;
 
