@@ -3,7 +3,7 @@ import type { Regatta } from '@/types';
 import { buildRegatta } from './buildRegatta';
 import { generateClass } from './generateClass';
 
-export const EXTREME_EVENT_NAME = 'International Open Championship for Single-Handed Dinghies and Foiling Boards';
+const EXTREME_EVENT_NAME = 'International Open Championship for Single-Handed Dinghies and Foiling Boards';
 
 /** 200 boats and 40 races, with names near the length limit. */
 export function createExtremeEvent(): Regatta {

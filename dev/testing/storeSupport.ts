@@ -2,9 +2,9 @@ import type { RaceTarget } from '@/store/actions/raceTarget';
 import { createRuntime, type Runtime } from '@/store/runtime';
 import { loadState, startBackgroundTasks } from '@/store/startup';
 
-import { type ClassDescription, getEventId } from '../samples/buildRegatta';
 import { buildClasses, getRaceRef } from './coreSupport';
 import { createFakeServices, type FakeServices } from './fakeServices';
+import { type ClassDescription, getEventId } from '../samples/buildRegatta';
 
 export interface TestPhone extends FakeServices {
   runtime: Runtime;

@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+import { expect } from '@playwright/test';
+
 import { renderScoreboardHtml } from '@/core/reports/renderScoreboardHtml';
 
 import { describeEachPhone, OUTPUT_DIRECTORY } from './capture';
@@ -39,6 +41,21 @@ describeEachPhone((capture) => {
     await capture(page, 'share-recent');
     await officer.tapControls('Back');
     await capture(page, 'share-pending-badge');
+    await officer.tapControls('Share, Pending');
+    // Each reconnection retries at once, which uses up the refused email's attempts.
+    await expect(async () => {
+      await context.setOffline(true);
+      await context.setOffline(false);
+      await expect(page.getByText(/^Failed: /)).toBeVisible({ timeout: 300 });
+    }).toPass();
+    await page.getByText(/^Failed: /).scrollIntoViewIfNeeded();
+    await capture(page, 'share-failed');
+    await officer.restartApp();
+    await context.setOffline(true);
+    await officer.tapControls('Options for Spring Cup', 'Delete', 'Also take the results down');
+    await capture(page, 'events-delete-published');
+    await officer.tapControls('Delete');
+    await capture(page, 'events-take-down');
   });
 });
 

@@ -7,8 +7,8 @@ import { promisify } from 'node:util';
 
 import { test as baseTest } from '@playwright/test';
 
-import { getLocalDatabaseUrl, replaceDatabaseName, runStatement } from '../../dev/scripts/development/postgres';
 import { findFreePorts, startProcess, type StopProcess } from './processes';
+import { getLocalDatabaseUrl, replaceDatabaseName, runStatement } from '../../dev/scripts/development/postgres';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 const BUILD_TIMEOUT_MS = 600_000;
