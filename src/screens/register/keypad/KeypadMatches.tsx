@@ -67,12 +67,12 @@ export function KeypadMatches({ matches, digits, hasActiveClass, onFinish }: Key
       </View>
     );
   }
+  // Without keys the rows stay in the order of the matches, which is the order that a screen reader follows.
   return (
     <VirtualList
       ref={listRef}
 
       data={matches}
-      keyExtractor={({ entry }) => entry.competitorId}
       renderItem={({ item }) => renderMatch(item)}
     />
   );
