@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
 import { BottomActionBar } from '@/components/BottomActionBar';
@@ -28,6 +28,8 @@ interface RegisterTabProps {
   navigation: EventNavigation;
 }
 
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
 export function RegisterTab({ regatta, boatClass, raceNumber, navigation }: RegisterTabProps): ReactElement {
   const runtime = useRuntime();
   const isShortScreen = useIsShortScreen();
@@ -41,6 +43,7 @@ export function RegisterTab({ regatta, boatClass, raceNumber, navigation }: Regi
   const view = useAppState((state) => state.settings.registerView);
   const [sheet, setSheet] = useState<RegisterSheet | null>(null);
   const [isKeypadOpen, setIsKeypadOpen] = useState(false);
+  const keypadCloseTimeRef = useRef(-Infinity);
 
   // On Android a row swipe that starts at the screen's edge is the system's Back. The header's arrow sends POP instead.
   usePreventRemove(isKeypadOpen || isRaceInProgress(race), ({ data: { action } }) => {
@@ -53,13 +56,20 @@ export function RegisterTab({ regatta, boatClass, raceNumber, navigation }: Regi
     if (raceNumber === null) navigation.setParams({ classId: race.classId, raceNumber: race.number });
   }, [navigation, raceNumber, race.classId, race.number]);
 
+  function closeKeypad(): void {
+    keypadCloseTimeRef.current = performance.now();
+    setIsKeypadOpen(false);
+  }
+
   function undoAction(): void {
+    // Undo appears where the keypad's close key was, and a double tap on that key must not remove a finish.
+    if (performance.now() - keypadCloseTimeRef.current < DOUBLE_TAP_INTERVAL_MS) return;
     const raceRef = undoLastAction(runtime, event.id);
     if (raceRef) navigation.setParams({ classId: raceRef.classId, raceNumber: raceRef.number });
   }
 
   if (isKeypadOpen) {
-    return <KeypadView regatta={regatta} selectedRace={race} onClose={() => setIsKeypadOpen(false)} />;
+    return <KeypadView regatta={regatta} selectedRace={race} onClose={closeKeypad} />;
   }
   const hasBoats = register.entries.length > 0 || race.finishes.length > 0;
   return (

@@ -147,6 +147,14 @@ describe('the keypad', () => {
     expect(await readFinishedList()).toEqual(['1st ?']);
   });
 
+  it('keeps the last finish when a double tap on its close key lands on Undo', async () => {
+    await typeSeventeen();
+
+    await pressControls(/^FRA 2217/, 'Close the keypad', 'Undo');
+
+    expect(await readFinishedList()).toEqual(['1st NED 2300', '2nd FRA 2217']);
+  });
+
   it('undoes the finish that it shows', async () => {
     await typeSeventeen();
 
