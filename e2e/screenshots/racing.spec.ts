@@ -32,7 +32,7 @@ describeEachPhone((capture) => {
     await capture(page, 'register-assign');
     await officer.tapControls('Close', 'Close race', 'Close race 4');
     await capture(page, 'register-closed');
-    await officer.tapControls('Switch to Optimist', 'Switch to grid view');
+    await officer.tapControls('Class: ILCA 6', 'Optimist', 'Switch to grid view');
     await officer.longPressControl(await getFirstBoatName(page));
     await officer.tapControls('OCS');
     await capture(page, 'register-grid');
@@ -58,7 +58,7 @@ describeEachPhone((capture) => {
     await capture(page, 'register-countdown');
     await officer.tapControls('Postpone', 'Start');
     await capture(page, 'register-started');
-    await officer.tapControls('General recall', 'Switch to grid view');
+    await officer.tapControls('Race options', 'General recall', 'Switch to grid view');
     await capture(page, 'register-grid-before-start');
   });
 

@@ -15,9 +15,12 @@ type Cell = string | number | null;
 /** Excel reads a CSV file as UTF-8 only when it starts with this. */
 const BYTE_ORDER_MARK = '\ufeff';
 
+const SPECIAL_CHARACTER_PATTERN = /[",;\r\n=+\-@]/;
+
 function formatCell(cell: Cell): string {
+  if (typeof cell !== 'string' || !SPECIAL_CHARACTER_PATTERN.test(cell)) return String(cell ?? '');
   // An apostrophe keeps text from being read as a formula, also after a semicolon, where many locales split cells.
-  const text = String(cell ?? '').replace(/(^|;)(?=[\s"]*[=+\-@])/g, "$1'");
+  const text = cell.replace(/(^|;)(?=[\s"]*[=+\-@])/g, "$1'");
   return /[",;\r\n]/.test(text) ? `"${text.replace(/"/g, '""')}"` : text;
 }
 

@@ -20,12 +20,12 @@ import { EventCard } from './EventCard';
 import { EventFileOutcome } from './EventFileOutcome';
 import { EventMenu } from './EventMenu';
 import { EventNameSheet } from './EventNameSheet';
-import { selectHasNotices, StorageNotices } from './StorageNotices';
+import { StorageNotices } from './StorageNotices';
 
 export function EventsScreen({ navigation }: ScreenProps<'Events'>): ReactElement {
   const runtime = useRuntime();
   const regattasByEventId = useAppStateWhileFocused((state) => state.regattasByEventId);
-  const hasNotices = useAppState(selectHasNotices);
+  const hasUnavailableEvents = useAppState((state) => state.unavailableEvents.length > 0);
   const [isCreating, setIsCreating] = useState(false);
   const [menuEventId, setMenuEventId] = useState<string | null>(null);
   const [fileResult, setFileResult] = useState<EventFileResult | null>(null);
@@ -35,26 +35,30 @@ export function EventsScreen({ navigation }: ScreenProps<'Events'>): ReactElemen
   );
   const menuRegatta = regattas.find(({ event }) => event.id === menuEventId);
   const openFile = (): Promise<void> => openEventFile(runtime).then(setFileResult);
+  const header = (
+    <View style={layout.screenContent}>
+      <StorageNotices onRestore={(eventId) => navigation.navigate('Backups', { eventId })} />
+      {regattas.length > 0 && <GroupHeading>Events</GroupHeading>}
+    </View>
+  );
 
   return (
     <ScreenFrame title="Fleetline" extendsToBottomEdge>
-      {regattas.length === 0 && !hasNotices ? (
-        <MessagePanel
-          title="No events yet"
-          message="Set up a regatta, record its finishes and share the results. No signal needed afloat."
-        >
-          <ActionButton label="Create event" icon="plus" onPress={() => setIsCreating(true)} />
-        </MessagePanel>
+      {regattas.length === 0 && !hasUnavailableEvents ? (
+        <>
+          {header}{' '}
+          <MessagePanel
+            title="No events yet"
+            message="Set up a regatta, record its finishes and share the results. No signal needed afloat."
+          >
+            <ActionButton label="Create event" icon="plus" onPress={() => setIsCreating(true)} />
+          </MessagePanel>
+        </>
       ) : (
         <VirtualList
           data={regattas}
           keyExtractor={({ event }) => event.id}
-          ListHeaderComponent={
-            <View style={layout.screenContent}>
-              <StorageNotices onRestore={(eventId) => navigation.navigate('Backups', { eventId })} />
-              {regattas.length > 0 && <GroupHeading>Events</GroupHeading>}
-            </View>
-          }
+          ListHeaderComponent={header}
           renderItem={({ item }) => (
             <EventCard
               regatta={item}

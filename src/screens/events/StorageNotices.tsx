@@ -21,12 +21,6 @@ function selectTakeDownsOfDeletedEvents({ publications, regattasByEventId }: App
   );
 }
 
-export function selectHasNotices(state: AppState): boolean {
-  return [state.unavailableEvents, state.unreadableKeys, selectTakeDownsOfDeletedEvents(state)].some(
-    (items) => items.length > 0,
-  );
-}
-
 /** Reports stored data that no event card accounts for. */
 export function StorageNotices({ onRestore }: StorageNoticesProps): ReactElement {
   const runtime = useRuntime();

@@ -15,6 +15,7 @@ export interface SeriesLayout {
 const DIGIT_WIDTH = 8.5;
 const SAIL_ID_CHARACTER_WIDTH = 9.6;
 const MIN_COLUMN_WIDTH = 36;
+const MIN_SCROLLING_COLUMN_WIDTH = 44;
 const PREFERRED_COLUMN_WIDTH = 48;
 const MIN_NAME_WIDTH = 100;
 const TIE_ICON_WIDTH = 22;
@@ -38,12 +39,12 @@ export function getSeriesLayout(rows: readonly ScoreRow[], tableWidth: number, t
 
   // The columns are narrowed only when that lets all of them fit without scrolling.
   const minColumnWidth = Math.max(MIN_COLUMN_WIDTH, Math.max(scoreLength, sumLength + 1) * DIGIT_WIDTH * textScale);
-  const preferredColumnWidth = Math.max(PREFERRED_COLUMN_WIDTH, minColumnWidth);
-  const doAllColumnsFit = columnCount * minColumnWidth <= availableWidth;
-  const columnWidth = doAllColumnsFit
-    ? Math.min(availableWidth / columnCount, preferredColumnWidth)
-    : preferredColumnWidth;
-  const visibleColumnCount = doAllColumnsFit ? columnCount : Math.max(1, Math.floor(availableWidth / columnWidth));
+  const scrollingColumnCount = Math.max(
+    1,
+    Math.floor(availableWidth / Math.max(MIN_SCROLLING_COLUMN_WIDTH, minColumnWidth)),
+  );
+  const visibleColumnCount = columnCount * minColumnWidth <= availableWidth ? columnCount : scrollingColumnCount;
+  const columnWidth = Math.min(availableWidth / visibleColumnCount, Math.max(PREFERRED_COLUMN_WIDTH, minColumnWidth));
   return {
     columnWidth,
     netColumnWidth,
