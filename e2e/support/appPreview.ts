@@ -8,8 +8,8 @@ import { test as serverTest } from './resultsServer';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 
-/** react-native-web logs these for APIs that Paper uses and that exist only on a phone. */
-const BROWSER_ONLY_MESSAGES = /BackHandler is not supported on web|`useNativeDriver` is not supported/;
+/** react-native-web logs this for Paper's animations, whose native driver exists only on a phone. */
+const BROWSER_ONLY_MESSAGES = /`useNativeDriver` is not supported/;
 /** Chromium's own reports of a request that a test makes fail, and of Playwright's script in the sandboxed preview. */
 const TEST_CAUSED_MESSAGES = /^Failed to load resource|^Blocked script execution in 'about:srcdoc'/;
 

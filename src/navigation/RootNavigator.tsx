@@ -13,9 +13,9 @@ import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { EmailScreen } from '@/screens/share/EmailScreen';
 import { ShareScreen } from '@/screens/share/ShareScreen';
 import { usePalette } from '@/theme';
-import type { RootStackParamList } from '@/types/navigation';
+import type { ScreenParamList } from '@/types/navigation';
 
-const Stack = createStackNavigator<RootStackParamList>();
+const Stack = createStackNavigator<ScreenParamList>();
 
 const SCREEN_OPTIONS: StackNavigationOptions = {
   headerShown: false,

@@ -2,7 +2,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 export type EventTab = 'setup' | 'register' | 'results';
 
-export type RootStackParamList = {
+export type ScreenParamList = {
   Events: undefined;
   /** Without raceNumber, Register shows the class's default race. */
   Event: { eventId: string; tab: EventTab; classId?: string; raceNumber?: number };
@@ -16,5 +16,5 @@ export type RootStackParamList = {
   Settings: { eventId?: string };
 };
 
-export type ScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<RootStackParamList, Name>;
+export type ScreenProps<Name extends keyof ScreenParamList> = StackScreenProps<ScreenParamList, Name>;
 export type EventNavigation = ScreenProps<'Event'>['navigation'];

@@ -8,7 +8,7 @@ import { getLastChangeTime } from '@/core/regatta/events';
 import { getClassRaces, isRaceInProgress } from '@/core/regatta/races';
 import { getClassLeaders } from '@/core/scoring/leaders';
 import type { Regatta } from '@/types';
-import type { RootStackParamList } from '@/types/navigation';
+import type { ScreenParamList } from '@/types/navigation';
 import { formatCount, formatList } from '@/utils/text';
 import { formatDateTime } from '@/utils/time';
 
@@ -16,7 +16,7 @@ import { RunningRaceLink } from './RunningRaceLink';
 
 interface EventCardProps {
   regatta: Regatta;
-  onOpen: (params: RootStackParamList['Event']) => void;
+  onOpen: (params: ScreenParamList['Event']) => void;
   onOpenMenu: () => void;
 }
 

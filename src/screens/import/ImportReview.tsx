@@ -17,7 +17,7 @@ import { ColumnMappingFields } from './ColumnMappingFields';
 import { FallbackClassField } from './FallbackClassField';
 import { ImportRow } from './ImportRow';
 import { type ImportSource, rereadSource } from './importSource';
-import { ImportSummary } from './ImportSummary';
+import { PreviewTotals } from './PreviewTotals';
 import { SelectField } from './SelectField';
 
 interface ImportReviewProps {
@@ -79,7 +79,7 @@ export function ImportReview({ regatta, source, table, onChangeSource, onConfirm
           )}
         </ColumnMappingFields>
       </SurfaceCard>
-      <ImportSummary regatta={regatta} preview={preview} />
+      <PreviewTotals regatta={regatta} preview={preview} />
     </View>
   );
 

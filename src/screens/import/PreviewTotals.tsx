@@ -9,7 +9,7 @@ import { getClassRaces, isRaceClosed } from '@/core/regatta/races';
 import type { Regatta } from '@/types';
 import { formatList } from '@/utils/text';
 
-interface ImportSummaryProps {
+interface PreviewTotalsProps {
   regatta: Regatta;
   preview: ImportPreview;
 }
@@ -17,7 +17,7 @@ interface ImportSummaryProps {
 /** A wrongly mapped column can name thousands of classes. */
 const MAX_NAMED_ADDITIONS = 30;
 
-export function ImportSummary({ regatta: { event, races }, preview }: ImportSummaryProps): ReactElement {
+export function PreviewTotals({ regatta: { event, races }, preview }: PreviewTotalsProps): ReactElement {
   const additions = [
     ...preview.newClassNames.map((name) => `New class: ${name}`),
     ...preview.newDivisions.map(
