@@ -101,6 +101,11 @@ export class Officer {
     }
     await beforeRelease?.();
     await this.page.waitForTimeout(DRAG_REST_MS);
+    // A gesture's velocity is updated only by a move, so one more pixel reports that the finger has stopped.
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ x: x + distanceX, y: y + 1 }],
+    });
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await session.detach();
   }
