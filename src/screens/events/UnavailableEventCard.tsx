@@ -41,7 +41,7 @@ export function UnavailableEventCard({ event, onRestore }: UnavailableEventCardP
       {dialog === 'open' && readablePart && (
         <ConfirmDialog
           title={`Open without ${formatCount(damagedRaceCount, 'race')}?`}
-          message="The series is scored without what could not be read until you enter it again. Automatic uploads are turned off."
+          message="The series is scored without what could not be read until you enter it again. Waiting uploads and emails are cancelled, and automatic uploads are turned off."
           confirmLabel="Open"
           onConfirm={() => openReadablePart(runtime, readablePart)}
           onDismiss={() => setDialog(null)}

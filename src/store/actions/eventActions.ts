@@ -6,7 +6,7 @@ import { deleteBackups } from '../backups/backupFiles';
 import {
   forgetEventSharing,
   removePublication,
-  selectSiteRequest,
+  selectPublications,
   updateSharing,
 } from '../publishing/publicationRecords';
 import { queueTakeDown } from '../publishing/queuePublications';
@@ -33,11 +33,12 @@ export function duplicateEvent(runtime: Runtime, eventId: string, name: string):
   putRegatta(runtime, updateEventDetails(copy, { name }));
 }
 
-/** Opens an event without its damaged races. Their records stay in storage, and its incomplete scores are not uploaded. */
+/** Opens an event without its damaged races. Their records stay in storage, and its incomplete scores are not sent. */
 export function openReadablePart(runtime: Runtime, readablePart: Regatta): void {
   const eventId = readablePart.event.id;
-  const siteRequest = selectSiteRequest(runtime.store.getState(), eventId);
-  if (siteRequest?.kind === 'upload') removePublication(runtime, siteRequest.id);
+  for (const { id, kind, status } of selectPublications(runtime.store.getState(), eventId)) {
+    if (kind !== 'takeDown' && status === 'pending') removePublication(runtime, id);
+  }
   updateSharing(runtime, eventId, { keepUpToDate: false });
   putRegatta(runtime, readablePart);
 }

@@ -1,7 +1,7 @@
 import { getCompetitorId } from '../../../dev/samples/buildRegatta';
 import { EVENT_ID, startPhoneWithEvent } from '../../../dev/testing/storeSupport';
 import { saveAdjustment } from '../actions/adjustmentActions';
-import { deleteEvent } from '../actions/eventActions';
+import { deleteEvent, openReadablePart } from '../actions/eventActions';
 import { replaceEvent } from '../actions/eventFileActions';
 import { recordFinish } from '../actions/finishActions';
 import { closeRace, startRace } from '../actions/raceActions';
@@ -263,6 +263,19 @@ describe('a take-down', () => {
 });
 
 describe('an email', () => {
+  it('is not sent when its event is opened without a damaged race', async () => {
+    phone.device.setOnline(false);
+    queueEmail(phone.runtime, EVENT_ID, EMAIL);
+    phone.storage.valuesByKey.set(`race/${EVENT_ID}/samples/class1-1-1`, '{');
+    phone = await phone.restartApp();
+
+    openReadablePart(phone.runtime, phone.runtime.store.getState().unavailableEvents[0].readablePart);
+    phone.device.setOnline(true);
+    await advanceTime();
+
+    expect(phone.publishApi.emails).toEqual([]);
+  });
+
   it('has the corrections made while it waited offline', async () => {
     phone.device.setOnline(false);
     queueEmail(phone.runtime, EVENT_ID, EMAIL);
