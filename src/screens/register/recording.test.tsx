@@ -155,6 +155,14 @@ describe('the keypad', () => {
     expect(await readFinishedList()).toEqual(['1st NED 2300', '2nd FRA 2217']);
   });
 
+  it('names the finish that it undid', async () => {
+    await typeSeventeen();
+
+    await pressControls(/^GBR 6417/, 'Undo');
+
+    expect(screen.getByText('Undone: 1st place for GBR 6417')).toBeOnTheScreen();
+  });
+
   it('undoes the finish that it shows', async () => {
     await typeSeventeen();
 

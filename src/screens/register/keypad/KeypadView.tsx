@@ -7,13 +7,16 @@ import { FilterChip } from '@/components/FilterChip';
 import { layout } from '@/components/layoutStyles';
 import { useIsShortScreen } from '@/components/useIsShortScreen';
 import { getEntriesInSailOrder } from '@/core/regatta/entries';
+import type { ListedFinisher } from '@/core/regatta/finisherList';
 import type { Finisher } from '@/core/regatta/finishes';
 import { getFinishingRace, isRaceClosed, isRaceOpen } from '@/core/regatta/races';
 import { useRuntime } from '@/hooks/useRuntime';
 import { recordFinish, removeFinish } from '@/store/actions/finishActions';
 import type { RaceTarget } from '@/store/actions/raceTarget';
+import { showToast } from '@/store/toasts';
 import { createThemedStyles, SCREEN_MARGIN } from '@/theme';
 import type { Race, Regatta } from '@/types';
+import { formatOrdinal } from '@/utils/text';
 
 import { DigitKeys } from './DigitKeys';
 import { KeypadMatches } from './KeypadMatches';
@@ -61,6 +64,11 @@ export function KeypadView({ regatta: { event, races }, selectedRace, onClose }:
     setDigits('');
   }
 
+  function undoFinish(race: Race, { finish, place, sailId }: ListedFinisher): void {
+    removeFinish(getTarget(race), finish);
+    showToast(runtime, `Undone: ${formatOrdinal(place)} place for ${sailId}`);
+  }
+
   return (
     <>
       <ScrollView
@@ -94,9 +102,7 @@ export function KeypadView({ regatta: { event, races }, selectedRace, onClose }:
             finisher={latest?.finisher}
             className={activeClasses.length > 1 ? latest?.boatClass.name : undefined}
             emptyText="Nobody has finished yet"
-            action={
-              latest && { label: 'Undo', onPress: () => removeFinish(getTarget(latest.race), latest.finisher.finish) }
-            }
+            action={latest && { label: 'Undo', onPress: () => undoFinish(latest.race, latest.finisher) }}
           />
         )}
         <View style={styles.entryRow}>
