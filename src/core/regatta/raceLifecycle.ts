@@ -3,7 +3,16 @@ import type { AdjustmentInput, ChangeContext, Race, RaceRef, Regatta } from '@/t
 import { addAdjustments, getEntriesWithoutRecord, removeAdjustments } from './adjustments';
 import { getEntries } from './entries';
 import { getNextSequenceNumber } from './finishes';
-import { createRace, getAttempts, getRace, isRaceInProgress, isRaceRunning, putRace, updateRace } from './races';
+import {
+  createRace,
+  getAttempts,
+  getRace,
+  isRaceInProgress,
+  isRaceOver,
+  isRaceRunning,
+  putRace,
+  updateRace,
+} from './races';
 import { SCORING_CODES } from '../scoring/scoringCodes';
 
 /** Starts the race at `startAt`, or corrects its start time. */
@@ -12,7 +21,7 @@ export function setStartTime(race: Race, startAt: number): Race {
 }
 
 export function canStartRace(race: Race): boolean {
-  return race.state !== 'finished' && !race.isAbandoned && !isRaceInProgress(race);
+  return !isRaceOver(race) && !isRaceInProgress(race);
 }
 
 export function canRecallStart(race: Race): boolean {

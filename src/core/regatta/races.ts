@@ -74,9 +74,14 @@ export function isRaceClosed(race: Race): boolean {
   return race.state === 'finished' && !race.isAbandoned;
 }
 
+/** True for a race that is closed or abandoned. */
+export function isRaceOver(race: Race): boolean {
+  return race.state === 'finished' || race.isAbandoned;
+}
+
 /** True for an open race that has a countdown, a start or a finish, as opposed to codes alone. */
 export function isRaceInProgress(race: Race): boolean {
-  if (race.state === 'finished' || race.isAbandoned) return false;
+  if (isRaceOver(race)) return false;
   return race.startAt !== null || race.countdown !== null || race.finishes.length > 0;
 }
 
@@ -86,12 +91,12 @@ export function isRaceRunning(race: Race): boolean {
 }
 
 export function isRaceOpen(race: Race): boolean {
-  if (race.state === 'finished' || race.isAbandoned) return false;
+  if (isRaceOver(race)) return false;
   return isRaceInProgress(race) || race.adjustments.some((adjustment) => adjustment.removedAt === null);
 }
 
 function isRaceUsed(race: Race): boolean {
-  return race.state === 'finished' || race.isAbandoned || isRaceOpen(race);
+  return isRaceOver(race) || isRaceOpen(race);
 }
 
 /** Returns the highest race number that has any record, or 0. */

@@ -5,7 +5,7 @@ import { ActionButton } from '@/components/ActionButton';
 import { BottomActionBar } from '@/components/BottomActionBar';
 import { MessagePanel } from '@/components/MessagePanel';
 import { useIsShortScreen } from '@/components/useIsShortScreen';
-import { getDefaultRace, getRace, isRaceClosed, isRaceInProgress } from '@/core/regatta/races';
+import { getDefaultRace, getRace, isRaceClosed, isRaceInProgress, isRaceOver } from '@/core/regatta/races';
 import { useAppState } from '@/hooks/useAppState';
 import { useRuntime } from '@/hooks/useRuntime';
 import { showToast } from '@/store/toasts';
@@ -98,7 +98,7 @@ export function RegisterTab({ regatta, boatClass, raceNumber, navigation }: Regi
         right={{
           label: 'Close race',
           icon: 'check-circle-outline',
-          disabled: race.state === 'finished' || race.isAbandoned,
+          disabled: isRaceOver(race),
           onPress: () => setSheet({ kind: 'closeRace' }),
         }}
       />

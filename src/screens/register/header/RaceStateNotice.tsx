@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/ActionButton';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Notice } from '@/components/Notice';
-import { findNextRace } from '@/core/regatta/races';
+import { findNextRace, isRaceOver } from '@/core/regatta/races';
 import { reinstateRace, resailRace } from '@/store/actions/raceActions';
 
 import type { RegisterRace } from '../useRegisterRace';
@@ -16,7 +16,7 @@ interface RaceStateNoticeProps {
 /** Says that a race is closed or abandoned, and offers what comes next. */
 export function RaceStateNotice({ register, onSelectRaceNumber }: RaceStateNoticeProps): ReactElement | null {
   const { regatta, boatClass, race, target } = register;
-  if (!race.isAbandoned && race.state !== 'finished') return null;
+  if (!isRaceOver(race)) return null;
 
   const nextRace = findNextRace(regatta.races, boatClass);
   const nextAction = nextRace && {
