@@ -87,6 +87,17 @@ describe('the event menu', () => {
     expect(screen.getByText('Spring Cup is still on the results site')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Export a copy', null],
+    ['Hand over', expect.any(String)],
+  ])('shares the event file through %s', async (itemName, publishToken) => {
+    const { documents } = await launchWithEvents(SPRING_CUP);
+
+    await pressControls('Options for Spring Cup', itemName);
+
+    expect(JSON.parse(documents.sharedFiles[0].text).event).toMatchObject({ name: 'Spring Cup', publishToken });
+  });
+
   it('duplicates the competitors without the races', async () => {
     await launchWithEvents(SPRING_CUP);
 
@@ -173,6 +184,18 @@ describe('storage', () => {
 
     expect(screen.getByText(/This event could not be read/)).toBeOnTheScreen();
     expect(screen.getByText('Spring Cup')).toBeOnTheScreen();
+  });
+
+  it('opens an event without its damaged race on request', async () => {
+    const services = await createFakeServices([
+      buildRegatta({ classes: [{ ...RACED_CLASS, races: [[...'BA'], [...'AB']] }] }),
+    ]);
+    services.storage.valuesByKey.set(`race/${getEventId()}/samples/class1-2-1`, '{');
+    await launchApp(services);
+
+    await pressControls('Open the rest', 'Open', 'Spring Cup', 'Results');
+
+    expect(readSeriesTable()).toEqual(['1 B 1 1 1', '2 A 2 2 2']);
   });
 
   it('shows a failed write until a retry succeeds', async () => {
