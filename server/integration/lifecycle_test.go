@@ -1,10 +1,12 @@
 package integration
 
 import (
+	"context"
 	"log/slog"
 	"net/http"
 	"os"
 	"path/filepath"
+	"strings"
 	"sync"
 	"syscall"
 	"testing"
@@ -32,6 +34,20 @@ func TestSIGTERMStopsTheProcessCleanlyWithADisplayOpen(t *testing.T) {
 
 	require.NoError(t, command.Wait())
 	assert.NotRegexp(t, "level=(WARN|ERROR)", server.readLog())
+}
+
+func TestCancelledQueryIsNotLogged(t *testing.T) {
+	_, databaseURL := createDatabase(t)
+	var log strings.Builder
+	db, pool, err := database.Open(t.Context(), databaseURL, slog.New(slog.NewTextHandler(&log, nil)))
+	require.NoError(t, err)
+	defer pool.Close()
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	require.ErrorIs(t, db.WithContext(ctx).Exec("SELECT 1").Error, context.Canceled)
+
+	assert.Empty(t, log.String())
 }
 
 func TestInstancesCanMigrateTogether(t *testing.T) {

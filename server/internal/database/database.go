@@ -21,11 +21,20 @@ import (
 // A burst of requests waits for the pool instead of exceeding PostgreSQL's max_connections.
 const maxConnectionCount = 20
 
+// queryLogHandler drops the record of a query that a shutdown or a disconnected client cancelled, which is no failure.
+type queryLogHandler struct {
+	slog.Handler
+}
+
+func (h queryLogHandler) Enabled(ctx context.Context, level slog.Level) bool {
+	return !errors.Is(ctx.Err(), context.Canceled) && h.Handler.Enabled(ctx, level)
+}
+
 // Open connects to databaseURL and applies pending migrations. The caller closes the returned pool.
 func Open(ctx context.Context, databaseURL string, logger *slog.Logger) (*gorm.DB, *sql.DB, error) {
 	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
 		SkipDefaultTransaction: true,
-		Logger: gormlogger.NewSlogLogger(logger, gormlogger.Config{
+		Logger: gormlogger.NewSlogLogger(slog.New(queryLogHandler{logger.Handler()}), gormlogger.Config{
 			LogLevel:                  gormlogger.Error,
 			IgnoreRecordNotFoundError: true,
 			// Bound values include recipients and scoreboards, which must stay out of the log.

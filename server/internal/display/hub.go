@@ -2,6 +2,7 @@ package display
 
 import (
 	"context"
+	"errors"
 	"log/slog"
 	"maps"
 	"slices"
@@ -103,7 +104,9 @@ func (h *Hub) refreshTopic(ctx context.Context, code string) {
 	defer cancel()
 	snapshot, err := h.snapshots.Load(ctx, code)
 	if err != nil {
-		h.logger.WarnContext(ctx, "cannot refresh displays", "error", err)
+		if !errors.Is(ctx.Err(), context.Canceled) {
+			h.logger.WarnContext(ctx, "cannot refresh displays", "error", err)
+		}
 		return
 	}
 	h.mutex.Lock()
